@@ -1,0 +1,66 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal } from 'react-native-paper';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { defineStyles } from '@/context/PaletteContext';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+export type DialogAction = ComponentProps<typeof Button>;
+
+type Props = { title: string; children: ReactNode; actions: DialogAction[]; onDismiss: () => void };
+
+/** Built on Paper's Modal, because Paper's Dialog cannot localize the scrim's label. */
+export function DialogSurface({ title, children, actions, onDismiss }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View style={styles.viewport}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('common.close')}
+          style={styles.wrapper}
+          contentContainerStyle={styles.dialog}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {children}
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} {...action} style={styles.action} />
+              ))}
+            </View>
+          </ScrollView>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  viewport: { flex: 1 },
+  wrapper: { padding: SPACE.xl },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    borderRadius: RADIUS.xl,
+    backgroundColor: palette.surface,
+  },
+  content: { gap: SPACE.md, padding: 20 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

@@ -1,0 +1,47 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { type ReactElement, use } from 'react';
+import { Appearance, Platform, TextInput } from 'react-native';
+
+import { AppRoot } from '@/AppRoot';
+import type { Services } from '@/context/ServicesContext';
+import { deviceSharingService } from '@/lib/sharing/deviceSharingService';
+
+import { emulateFontScale } from './browserFontScale';
+import { browserSharingService } from './browserSharingService';
+import { createFakeAdService } from './fakeAdService';
+import { createFakeBillingService } from './fakeBillingService';
+import { loadBrowserFonts, loadExpoGoFonts } from './loadFonts';
+
+const isBrowser = Platform.OS === 'web';
+const ads = createFakeAdService();
+const billing = createFakeBillingService();
+
+const services: Services = {
+  storage: AsyncStorage,
+  ads,
+  billing,
+  sharing: isBrowser ? browserSharingService : deviceSharingService,
+  setNativeColorScheme: isBrowser ? setBrowserColorScheme : Appearance.setColorScheme,
+  NoteTextInput: TextInput,
+};
+
+function setBrowserColorScheme(scheme: string): void {
+  document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+}
+
+const fontsLoaded = isBrowser ? loadBrowserFonts() : loadExpoGoFonts();
+
+if (isBrowser) {
+  const fontScale = new URLSearchParams(window.location.search).get('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
+}
+
+function DevApp(): ReactElement {
+  use(fontsLoaded);
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(DevApp);
