@@ -1,1 +1,36 @@
-export const ads = {};
+export const ads = {
+  banner: {
+    badge: 'Ad',
+    label: 'Ad: {{altText}}',
+    linkFailed: 'Couldn’t open the link. Check that a browser is installed.',
+  },
+  sectionTitle: 'Ads',
+  adFreeBuild: { title: 'No ads', description: 'This version of Kazunote has no ads.' },
+  purchase: {
+    title: 'Remove ads',
+    idle: 'Pay once. No subscription.',
+    loadingPrice: 'Checking the price…',
+    buying: 'Waiting for the store…',
+    pending: 'Payment pending. Ads go away once it clears.',
+    cancelled: 'Cancelled. You weren’t charged.',
+    refused: 'The store declined the purchase. Check your payment method.',
+    unavailable: 'Can’t reach the store. Check your connection.',
+  },
+  purchased: { title: 'Ads removed', description: 'Thank you for supporting Kazunote.' },
+  restore: {
+    title: 'Restore purchase',
+    restoring: 'Looking for your purchase…',
+    notOwned: 'Nothing to restore. Sign in to the store with the account you paid with.',
+    refused: 'The store declined the request. Check that you’re signed in.',
+    unavailable: 'Couldn’t restore. Check your connection and try again.',
+  },
+  saveFailed: 'Couldn’t save your purchase status. Free up some storage, then reopen the app.',
+  tracking: {
+    title: 'Tracking',
+    notDetermined: 'Not asked yet',
+    authorized: 'Allowed',
+    denied: 'Not allowed',
+    restricted: 'Unavailable',
+    settingsFailed: 'Couldn’t open system settings. Look under Privacy in the Settings app.',
+  },
+};

@@ -1,1 +1,36 @@
-export const ads = {};
+export const ads = {
+  banner: {
+    badge: '広告',
+    label: '広告：{{altText}}',
+    linkFailed: 'リンクを開けませんでした。ブラウザが使えるかご確認ください。',
+  },
+  sectionTitle: '広告',
+  adFreeBuild: { title: '広告なし', description: 'このバージョンに広告はありません' },
+  purchase: {
+    title: '広告を非表示',
+    idle: '買い切り・月額料金なし',
+    loadingPrice: '価格を確認中…',
+    buying: '購入手続き中…',
+    pending: 'お支払い待ちです。完了すると広告が消えます。',
+    cancelled: 'キャンセルしました。料金はかかりません。',
+    refused: '購入できませんでした。お支払い方法をご確認ください。',
+    unavailable: 'ストアに接続できません。通信状況をご確認ください。',
+  },
+  purchased: { title: '広告は非表示です', description: 'ご購入ありがとうございます' },
+  restore: {
+    title: '購入を復元',
+    restoring: '購入履歴を確認中…',
+    notOwned: '購入履歴がありません。購入時のアカウントでお試しください。',
+    refused: '復元できませんでした。ストアのログイン状態をご確認ください。',
+    unavailable: '復元できませんでした。通信状況をご確認ください。',
+  },
+  saveFailed: '購入情報を保存できませんでした。空き容量を増やして、アプリを開き直してください。',
+  tracking: {
+    title: 'トラッキング',
+    notDetermined: '未設定',
+    authorized: '許可',
+    denied: '許可しない',
+    restricted: '利用不可',
+    settingsFailed: '設定を開けませんでした。端末の設定の「プライバシー」から変更できます。',
+  },
+};
