@@ -8,7 +8,7 @@ import type { WriteOperation } from './writeQueue';
 
 /** Notes or templates, one row each. Changes are staged, and stay staged until they are written. */
 export type RecordRepository<Item> = {
-  loadRecords(): Promise<{ records: Item[]; unreadableCount: number }>;
+  loadRecords(): Promise<{ records: Item[]; unreadableIds: string[] }>;
   stageRecord(record: Item): void;
   stageRemoval(id: string): void;
   /** The operations that write the staged changes. They must run one at a time. */
@@ -73,7 +73,7 @@ export function createRecordRepository<Item extends TextRecord>(
       stageOrphanRemovals(keys.filter(isChunkKey), unreadableKeys);
       return {
         records: loadedRecords.map(({ record }) => record),
-        unreadableCount: unreadableKeys.size,
+        unreadableIds: [...unreadableKeys].map((key) => key.slice(keyPrefix.length)),
       };
     },
 

@@ -8,6 +8,8 @@ import type { LoadState } from './loadState';
 export type NoteState = LoadState & {
   /** Every note by id, blank and deleted ones included. See `getListedNotes`, `getDeletedNotes`. */
   notes: NoteMap;
+  /** Stored notes that failed to load. No record may be written under these ids. */
+  unreadableIds: readonly string[];
   /** Also purges expired notes. */
   loadNotes(): Promise<void>;
   /** A blank note is not written until it has text. */

@@ -63,15 +63,16 @@ export function createNoteStore(
     return {
       ...INITIAL_LOAD_STATE,
       notes: new Map(),
+      unreadableIds: [],
 
       loadNotes: createLoadAction(set, async () => {
-        const { records, unreadableCount } = await repository.loadRecords();
+        const { records, unreadableIds } = await repository.loadRecords();
         const notes = new Map(get().notes);
         for (const record of records.filter(({ id }) => !notes.has(id))) {
           notes.set(record.id, { ...record, title: getNoteTitle(record.body) });
         }
-        set({ notes });
-        reportUnreadableRecords(unreadableCount);
+        set({ notes, unreadableIds });
+        reportUnreadableRecords(unreadableIds.length);
         get().purgeExpiredNotes();
       }),
 

@@ -13,6 +13,8 @@ import type { Persistence } from './persistence';
 export type TemplateState = LoadState & {
   /** The last created first. */
   templates: readonly Template[];
+  /** Stored templates that failed to load. No record may be written under these ids. */
+  unreadableIds: readonly string[];
   loadTemplates(): Promise<void>;
   createTemplate(name: string, body: string): Template;
   renameTemplate(id: string, name: string): void;
@@ -55,11 +57,12 @@ export function createTemplateStore(persistence: Persistence): StoreApi<Template
     return {
       ...INITIAL_LOAD_STATE,
       templates: [],
+      unreadableIds: [],
 
       loadTemplates: createLoadAction(set, async () => {
-        const { records, unreadableCount } = await repository.loadRecords();
-        set({ templates: mergeTemplates(records, get().templates) });
-        reportUnreadableRecords(unreadableCount);
+        const { records, unreadableIds } = await repository.loadRecords();
+        set({ templates: mergeTemplates(records, get().templates), unreadableIds });
+        reportUnreadableRecords(unreadableIds.length);
       }),
 
       createTemplate(name, body) {

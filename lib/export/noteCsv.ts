@@ -1,0 +1,45 @@
+import { unparse } from 'papaparse';
+
+import {
+  formatAmount,
+  formatLineResult,
+  type CalculationSettings,
+  type LineResult,
+  type NoteResult,
+} from '@/lib/engine';
+
+const HEADER = ['line', 'label', 'expression', 'result', 'unit'];
+
+/** Without it, Japanese Excel reads the file as Shift_JIS. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Japanese Excel also starts a formula at the full-width forms. */
+const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
+
+// Papa Parse's own escaping applies to every column, and would turn a negative result into text.
+function escapeFormula(text: string): string {
+  return FORMULA_PREFIX.test(text) ? `'${text}` : text;
+}
+
+function buildRow(line: LineResult, lineNumber: number, settings: CalculationSettings): string[] {
+  const { value, unit } = line;
+  return [
+    String(lineNumber),
+    escapeFormula(line.kind === 'none' ? line.text : line.label),
+    escapeFormula(line.expression),
+    value === null
+      ? formatLineResult(line, settings)
+      : formatAmount({ value, unit: null }, settings),
+    unit ?? '',
+  ];
+}
+
+export function formatNoteCsv(
+  { lines }: NoteResult,
+  settings: CalculationSettings,
+  disclaimer: string,
+): string {
+  const rows = lines.map((line, index) => buildRow(line, index + 1, settings));
+  const csv = unparse([HEADER, ...rows, ['', disclaimer, '', '', '']], { newline: '\r\n' });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
