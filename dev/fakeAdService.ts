@@ -6,6 +6,8 @@ import { createEmitter } from '@/lib/createEmitter';
 import sampleCreative from './sampleCreative.json';
 
 type FakeAdState = {
+  /** With 'unset', the dev entry launches like a build without EXPO_PUBLIC_AD_ENDPOINT. */
+  endpoint: 'set' | 'unset';
   banner: 'loaded' | 'failed' | 'hang';
   tracking: TrackingStatus;
   /** The status that the simulated user picks in the tracking prompt. */
@@ -20,6 +22,7 @@ export type FakeAdService = AdService & StoreApi<FakeAdState>;
 /** An in-memory ad provider. `setState` selects its outcomes; `getState` shows what it recorded. */
 export function createFakeAdService(initialState?: Partial<FakeAdState>): FakeAdService {
   const store = createStore<FakeAdState>(() => ({
+    endpoint: 'set',
     banner: 'loaded',
     tracking: 'notDetermined',
     promptAnswer: 'denied',

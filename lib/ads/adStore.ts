@@ -34,7 +34,7 @@ export function createAdStore(ads: AdService | null, canShowAds: () => boolean):
         // Blocks other calls for as long as the prompt stays open.
         nextRequestTime = Infinity;
         await get().refreshTrackingStatus();
-        if (get().trackingStatus === 'notDetermined' && !hasPrompted) {
+        if (get().trackingStatus === 'notDetermined' && !hasPrompted && canShowAds()) {
           hasPrompted = true;
           await applyTrackingStatus(ads.requestTracking());
         }

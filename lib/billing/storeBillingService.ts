@@ -1,6 +1,5 @@
 import {
   requireStoreBillingModule,
-  type StoreBillingModule,
   type StoreErrorCode,
   type StorePurchase,
 } from '@/modules/store-billing';
@@ -27,9 +26,9 @@ function mapStoreError(error: unknown): { status: 'cancelled' } {
 }
 
 /** Sells ad removal through StoreKit 2 on iOS and Play Billing on Android. */
-export function createStoreBillingService(
-  store: StoreBillingModule = requireStoreBillingModule(),
-): BillingService {
+export function createStoreBillingService(): BillingService {
+  const store = requireStoreBillingModule();
+
   function getPrice(): Promise<string> {
     return store.getPrice(REMOVE_ADS_PRODUCT_ID);
   }
