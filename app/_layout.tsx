@@ -1,13 +1,31 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useStorageMaintenance } from '@/components/root/useStorageMaintenance';
+import { TRANSPARENT } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
+
+export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
+
+// Keeps the tabs below a screen that a link opens.
+export const unstable_settings = { anchor: '(tabs)' };
+
+// SheetSurface draws the scrim and animates itself.
+const SHEET_ROUTE_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: TRANSPARENT },
+} as const;
 
 export default function StackLayout(): ReactElement {
   const palette = usePalette();
+  useStorageMaintenance();
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
-    />
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="new-note" options={SHEET_ROUTE_OPTIONS} />
+    </Stack>
   );
 }

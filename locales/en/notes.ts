@@ -1,1 +1,30 @@
-export const notes = {};
+export const notes = {
+  title: 'Notes',
+  newNote: 'New note',
+  search: 'Search notes',
+  clearSearch: 'Clear search',
+  emptyTitle: 'No notes yet',
+  emptyMessage: 'Write it the way you would on paper.\nAnswers appear as you type.',
+  emptySample: 'Lunch 1,200 × 3\nShoes 5,000 − 20%\ntotal',
+  noMatchTitle: 'No matching notes',
+  noMatchMessage: 'Check the spelling, or try a shorter word.',
+  loadFailed: 'Couldn’t load your notes',
+  headings: {
+    pinned: 'Pinned',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    previous7Days: 'Previous 7 days',
+    previous30Days: 'Previous 30 days',
+  },
+  /** Patterns for date-fns' format. */
+  datePatterns: { time: 'h:mm a', monthDay: 'MMM d', fullDate: 'MMM d, y', month: 'MMMM y' },
+  pin: 'Pin',
+  unpin: 'Unpin',
+  pinned: 'Note pinned to the top',
+  unpinned: 'Note unpinned',
+  duplicate: 'Duplicate',
+  duplicated: 'Note duplicated',
+  deleteTitle: 'Delete this note?',
+  deleteMessage: '“{{title}}” will stay in Recently deleted, in Settings, for {{dayCount}} days.',
+  deleted: 'Note deleted',
+};

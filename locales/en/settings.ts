@@ -1,1 +1,36 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    tax: 'Tax',
+    numbers: 'Numbers',
+    appearance: 'Appearance',
+    data: 'Data',
+    about: 'About',
+  },
+  sample: 'Example: {{text}}',
+  taxRate: 'Tax rate',
+  reducedTaxRate: 'Reduced rate',
+  rateLabel: 'Rate (%)',
+  rateInvalid: 'Enter a number from 0 to 100.',
+  rounding: 'Rounding',
+  roundingSample: '198 +tax',
+  roundingOptions: { down: 'Round down', halfUp: 'Round half up', up: 'Round up' },
+  decimals: 'Decimal places',
+  autoDecimals: 'Auto',
+  decimalCount_one: '{{count}} place',
+  decimalCount_other: '{{count}} places',
+  separator: 'Thousands separator',
+  theme: 'Theme',
+  themeOptions: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languageOptions: { system: 'System', ja: '日本語', en: 'English' },
+  haptics: 'Haptics',
+  hapticsDescription: 'On keys, copying and deleting',
+  privacyTitle: 'Privacy',
+  privacy:
+    'Notes are stored and calculated on this device. Kazunote sends them nowhere, and ads never see them. Your device’s own backup includes them.',
+  disclaimerTitle: 'Disclaimer',
+  disclaimer:
+    'Results are estimates for personal memos and are not accounting, tax or legal advice.',
+  version: 'Version',
+};

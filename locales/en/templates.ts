@@ -1,1 +1,20 @@
-export const templates = {};
+export const templates = {
+  title: 'Templates',
+  listHeading: 'My templates',
+  newTemplate: 'New template',
+  blank: 'Blank',
+  blankDescription: 'Start from an empty page',
+  emptyBody: 'Nothing written yet',
+  emptyTitle: 'No templates yet',
+  emptyMessage: 'Save any note as a template.',
+  loadFailed: 'Couldn’t load your templates',
+  actions: 'Actions for {{name}}',
+  startNote: 'Start a note from this',
+  rename: 'Rename',
+  renameTitle: 'Rename template',
+  nameLabel: 'Template name',
+  nameEmpty: 'Enter a name.',
+  nameTooLong: 'Use {{maxLength}} characters or fewer.',
+  saved: 'Saved as a template',
+  deleted: 'Template deleted',
+};

@@ -1,10 +1,27 @@
 import { ads } from './ads';
 import { common } from './common';
+import { data } from './data';
+import { deletedNotes } from './deletedNotes';
 import { editor } from './editor';
 import { errors } from './errors';
+import { exampleNotes } from './exampleNotes';
 import { guide } from './guide';
 import { notes } from './notes';
 import { settings } from './settings';
+import { status } from './status';
 import { templates } from './templates';
 
-export const ja = { ads, common, editor, errors, guide, notes, settings, templates };
+export const ja = {
+  ads,
+  common,
+  data,
+  deletedNotes,
+  editor,
+  errors,
+  exampleNotes,
+  guide,
+  notes,
+  settings,
+  status,
+  templates,
+};

@@ -1,1 +1,20 @@
-export const templates = {};
+export const templates = {
+  title: 'テンプレート',
+  listHeading: 'マイテンプレート',
+  newTemplate: '新規テンプレート',
+  blank: '白紙',
+  blankDescription: '何もないところから書く',
+  emptyBody: 'まだ何も書かれていません',
+  emptyTitle: 'テンプレートがありません',
+  emptyMessage: 'どのノートもテンプレートにできます。',
+  loadFailed: 'テンプレートを読み込めません',
+  actions: '「{{name}}」の操作',
+  startNote: 'この内容でノートを作成',
+  rename: '名前を変更',
+  renameTitle: '名前を変更',
+  nameLabel: 'テンプレート名',
+  nameEmpty: '名前を入力してください。',
+  nameTooLong: '{{maxLength}}文字以内で入力してください。',
+  saved: 'テンプレートに保存しました',
+  deleted: 'テンプレートを削除しました',
+};
