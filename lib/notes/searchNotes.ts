@@ -1,10 +1,19 @@
 import { splitLines } from '@/lib/engine';
 import type { Note } from '@/lib/storage/recordSchemas';
 
-import { MAX_EXCERPT_LENGTH } from './noteSummary';
+import { isBlankText, MAX_EXCERPT_LENGTH } from './noteSummary';
 import { truncateText } from './truncateText';
 
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+
+/** Keeps a pasted query within the size limit of a regular expression. */
+const MAX_QUERY_LENGTH = 1000;
+
+/** Characters kept before a match, so that the match is visible on one line of a card. */
+const LEADING_CONTEXT_LENGTH = 12;
+
+/** `matchStart` and `matchEnd` are offsets into `text`. */
+export type MatchingLine = { text: string; matchStart: number; matchEnd: number };
 
 // Notes are immutable, so an entry stays valid for as long as its note exists.
 const normalizedBodies = new WeakMap<Note, string>();
@@ -27,34 +36,68 @@ function shiftCharacter(character: string, offset: number): string {
 }
 
 /** Each kana matches both scripts, which is far cheaper than converting the kana of every body. */
-function compileQuery(query: string): RegExp {
-  const source = normalizeText(truncateText(query.trim(), MAX_EXCERPT_LENGTH))
+function compileTerm(term: string): RegExp {
+  const source = term
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/[ァ-ヶ]/g, (katakana) => shiftCharacter(katakana, -KATAKANA_OFFSET))
-    .replace(/[ぁ-ゖ]/g, (hiragana) => `[${hiragana}${shiftCharacter(hiragana, KATAKANA_OFFSET)}]`);
+    .replace(/[ァ-ヶ]/g, (kana) => shiftCharacter(kana, -KATAKANA_OFFSET))
+    .replace(/[ぁ-ゖ]/g, (kana) => `[${kana}${shiftCharacter(kana, KATAKANA_OFFSET)}]`);
   return new RegExp(source);
 }
 
-/**
- * Returns the notes that contain `query`, in their given order, ignoring case, character width and
- * hiragana/katakana. A blank query matches every note.
- */
-export function searchNotes(notes: readonly Note[], query: string): readonly Note[] {
-  if (query.trim() === '') return notes;
-  const pattern = compileQuery(query);
-  return notes.filter((note) => pattern.test(getNormalizedBody(note)));
+function compileQuery(query: string): RegExp[] {
+  const terms = normalizeText(truncateText(query, MAX_QUERY_LENGTH)).match(/\S+/g) ?? [];
+  return terms.map(compileTerm);
 }
 
 /**
- * Returns the first line below the title that contains `query`, or null when there is none or the
- * query is blank. Call it for visible rows only.
+ * Returns the notes that contain every word of `query`, in their given order, ignoring case,
+ * character width and hiragana/katakana. A blank query matches every note.
  */
-export function getMatchingLine(note: Note, query: string): string | null {
-  if (query.trim() === '') return null;
-  const pattern = compileQuery(query);
+export function searchNotes(notes: readonly Note[], query: string): readonly Note[] {
+  return compileQuery(query).reduce(
+    (matches, pattern) => matches.filter((note) => pattern.test(getNormalizedBody(note))),
+    notes,
+  );
+}
+
+/** Maps an offset in `normalizeText(line)` to `line`, whose length can differ, by binary search. */
+function getSourceOffset(line: string, normalizedOffset: number): number {
+  let low = 0;
+  let high = line.length;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (normalizeText(line.slice(0, middle)).length <= normalizedOffset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+function buildExcerpt(line: string, match: RegExpExecArray): MatchingLine {
+  const start = getSourceOffset(line, match.index);
+  const end = getSourceOffset(line, match.index + match[0].length);
+  const omittedText = truncateText(line, Math.max(0, start - LEADING_CONTEXT_LENGTH));
+  const ellipsis = isBlankText(omittedText) ? '' : '…';
+  const prefix = ellipsis + line.slice(omittedText.length, start).trimStart();
+  return {
+    text: prefix + truncateText(line.slice(start), MAX_EXCERPT_LENGTH),
+    matchStart: prefix.length,
+    matchEnd: prefix.length + end - start,
+  };
+}
+
+/**
+ * Returns the first line below the title that contains a word of `query`, or null when there is
+ * none. It splits the whole body, so call it for visible rows only.
+ */
+export function getMatchingLine(note: Note, query: string): MatchingLine | null {
+  if (isBlankText(query)) return null;
+  const termSources = compileQuery(query).map(({ source }) => source);
+  const pattern = new RegExp(termSources.join('|'));
   const lines = splitLines(getNormalizedBody(note));
-  const titleIndex = lines.findIndex((line) => line.trim() !== '');
-  const matchIndex = lines.findIndex((line, index) => index > titleIndex && pattern.test(line));
-  if (matchIndex === -1) return null;
-  return truncateText(splitLines(note.body)[matchIndex].trim(), MAX_EXCERPT_LENGTH);
+  const titleIndex = lines.findIndex((line) => !isBlankText(line));
+  for (let index = titleIndex + 1; index < lines.length; index += 1) {
+    const match = pattern.exec(lines[index]);
+    if (match) return buildExcerpt(splitLines(note.body)[index], match);
+  }
+  return null;
 }
