@@ -51,8 +51,8 @@ export async function previewRestore(
   await requireLoadedStores(stores);
   const file = await sharing.pickFile('json');
   if (!file) return null;
-  // With `stream`, a file cut inside a character is reported as truncated, not as another encoding.
-  const backup = parseBackup(await readTextFile(file, { stream: true }));
+  // A file cut inside a character must be reported as truncated, not as another encoding.
+  const backup = parseBackup(await readTextFile(file, { allowTruncation: true }));
   const { notes, templates, settingsPatch } = planRestore(backup, stores);
   return {
     backup,

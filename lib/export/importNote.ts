@@ -1,7 +1,9 @@
+import { isBlankText } from '@/lib/notes/noteSummary';
 import type { SharingService } from '@/lib/sharing/SharingService';
 import type { Note } from '@/lib/storage/recordSchemas';
 import type { Stores } from '@/lib/stores/createStores';
 
+import { FileError } from './FileError';
 import { parseNoteText } from './noteText';
 import { readTextFile } from './readTextFile';
 
@@ -13,5 +15,6 @@ export async function importNote(sharing: SharingService, stores: Stores): Promi
   const file = await sharing.pickFile('txt');
   if (!file) return null;
   const body = parseNoteText(await readTextFile(file));
+  if (isBlankText(body)) throw new FileError('empty', 'File is the export of a blank note.');
   return stores.notes.getState().createNote(body);
 }
