@@ -34,7 +34,7 @@ export function createChunkWriter(storage: KeyValueStorage): ChunkWriter {
   return {
     trackBody(recordKey, chunkedBody) {
       trackKeys(recordKey, chunkedBody.reference);
-      latestBodies.set(recordKey, chunkedBody);
+      if (!latestBodies.has(recordKey)) latestBodies.set(recordKey, chunkedBody);
     },
 
     isTracked: (chunkKey) => chunkKeys.has(chunkKey),

@@ -30,14 +30,19 @@ async function readChunkedRecord<Item extends TextRecord>(
   return record ? { record, reference: fields.body } : null;
 }
 
-/** Reads the records at `recordKeys`, and leaves out those that are unreadable or invalid. */
+/**
+ * Reads the records at `recordKeys`, and leaves out those that are unreadable or invalid. Rejects
+ * when none of several rows can be read, which is a failure of the storage and not of a record.
+ */
 export async function readRecords<Item extends TextRecord>(
   location: RecordLocation<Item>,
   recordKeys: string[],
 ): Promise<LoadedRecord<Item>[]> {
   const loadedRecords: LoadedRecord<Item>[] = [];
+  let hasReadRow = false;
   for (const keys of splitIntoBatches(recordKeys)) {
     const rows = await readRows(location.storage, keys);
+    hasReadRow ||= rows.some((row) => row !== null);
     for (const [index, key] of keys.entries()) {
       const record = parseJson(rows[index], location.schema);
       const loaded = record
@@ -45,6 +50,9 @@ export async function readRecords<Item extends TextRecord>(
         : await readChunkedRecord(location, key, rows[index]);
       if (loaded && location.keyPrefix + loaded.record.id === key) loadedRecords.push(loaded);
     }
+  }
+  if (recordKeys.length > 1 && !hasReadRow) {
+    throw new Error(`None of ${recordKeys.length} rows under ${location.keyPrefix} is readable.`);
   }
   return loadedRecords;
 }

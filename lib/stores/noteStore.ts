@@ -44,6 +44,8 @@ export function createNoteStore(
       const note = get().notes.get(id);
       const updatedNote = note && update(note);
       if (updatedNote && updatedNote !== note) get().putNotes([updatedNote]);
+      // An unchanged note can still be unsaved, after a failed write.
+      else void writeQueue.flushWrites();
     }
 
     function removeFromState(ids: readonly string[]): void {

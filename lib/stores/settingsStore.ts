@@ -20,16 +20,17 @@ export function selectCalculationSettings({ settings }: SettingsState): Calculat
 }
 
 export function createSettingsStore({ storage, writeQueue }: Persistence): StoreApi<SettingsState> {
-  let unsavedPatch: Partial<Settings> | null = null;
+  let changes: Partial<Settings> = {};
+  let writtenChanges = changes;
 
   // Patches the stored value, so that defaults shown after a failed load never overwrite it.
-  async function writeUnsavedPatch(): Promise<void> {
-    const patch = unsavedPatch;
+  async function writeChanges(): Promise<void> {
+    const patch = changes;
     await writeSettings(storage, { ...(await readSettings(storage)), ...patch });
-    if (unsavedPatch === patch) unsavedPatch = null;
+    writtenChanges = patch;
   }
 
-  writeQueue.addSource(() => (unsavedPatch ? [writeUnsavedPatch] : []));
+  writeQueue.addSource(() => (changes === writtenChanges ? [] : [writeChanges]));
 
   return createStore<SettingsState>()((set, get) => ({
     ...INITIAL_LOAD_STATE,
@@ -37,12 +38,12 @@ export function createSettingsStore({ storage, writeQueue }: Persistence): Store
 
     loadSettings: createLoadAction(set, async () => {
       const storedSettings = await readSettings(storage);
-      set({ settings: { ...storedSettings, ...unsavedPatch } });
+      set({ settings: { ...storedSettings, ...changes } });
     }),
 
     updateSettings(patch) {
       const settings = settingsSchema.parse({ ...get().settings, ...patch });
-      unsavedPatch = { ...unsavedPatch, ...patch };
+      changes = { ...changes, ...patch };
       set({ settings });
       void writeQueue.flushWrites();
     },

@@ -6,12 +6,18 @@ import { compareListOrder } from '@/lib/notes/noteLists';
 import { evaluateInSlices } from '@/lib/scheduling/evaluateInSlices';
 import { createTimeSlicer } from '@/lib/scheduling/timeSlicer';
 import type { Note } from '@/lib/storage/recordSchemas';
-import { splitIntoBatches } from '@/lib/storage/splitIntoBatches';
 
 import type { NoteState } from './noteState';
 import { selectCalculationSettings, type SettingsState } from './settingsStore';
 
 type ComputedTotal = { id: string; body: string; total: Amount | null };
+
+/** The first batch updates the visible notes. Later ones grow, since each one re-sorts the list. */
+function splitIntoGrowingBatches(notes: Note[], batchSize = 16): Note[][] {
+  if (notes.length <= batchSize) return [notes];
+  const laterBatches = splitIntoGrowingBatches(notes.slice(batchSize), 2 * batchSize);
+  return [notes.slice(0, batchSize), ...laterBatches];
+}
 
 /**
  * Recomputes, in slices and in list order, each total that does not belong to its note's body and
@@ -62,7 +68,7 @@ export function watchNoteTotals(
   async function refreshTotals(staleNotes: Note[]): Promise<void> {
     const settings = selectCalculationSettings(settingsStore.getState());
     const slicer = createTimeSlicer();
-    for (const batch of splitIntoBatches(staleNotes)) {
+    for (const batch of splitIntoGrowingBatches(staleNotes)) {
       const totals: ComputedTotal[] = [];
       for (const note of batch) {
         if (slicer.isSliceExpired()) await slicer.waitForNextSlice();
