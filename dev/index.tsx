@@ -10,6 +10,7 @@ import type { Services } from '@/context/ServicesContext';
 import { deviceSharingService } from '@/lib/sharing/deviceSharingService';
 
 import { emulateFontScale } from './browserFontScale';
+import { BrowserNoteTextInput } from './BrowserNoteTextInput';
 import { browserSharingService } from './browserSharingService';
 import { createFakeAdService } from './fakeAdService';
 import { createFakeBillingService } from './fakeBillingService';
@@ -25,7 +26,7 @@ const services: Services = {
   billing,
   sharing: isBrowser ? browserSharingService : deviceSharingService,
   setNativeColorScheme: isBrowser ? setBrowserColorScheme : Appearance.setColorScheme,
-  NoteTextInput: TextInput,
+  NoteTextInput: isBrowser ? BrowserNoteTextInput : TextInput,
 };
 
 function setBrowserColorScheme(scheme: string): void {

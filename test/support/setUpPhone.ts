@@ -14,6 +14,9 @@ jest.mock('expo-haptics');
 const { getMockContext: mockGetContext } = jest.requireActual('expo-router/testing-library');
 jest.mock('@/routeContext', () => ({ routeContext: mockGetContext('app') }));
 
+// React Native's own mock of TextInput lacks this method.
+jest.requireActual('react-native').TextInput.prototype.setSelection = jest.fn();
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers();

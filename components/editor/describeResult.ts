@@ -1,0 +1,26 @@
+import type { TFunction } from 'i18next';
+
+import {
+  type CalculationSettings,
+  formatAmount,
+  formatPercent,
+  type LineResult,
+} from '@/lib/engine';
+
+/** The line's label, or its number when it has none. */
+export function getLineName(t: TFunction, line: LineResult): string {
+  return line.label || t('editor.lineNumber', { lineNumber: line.index + 1 });
+}
+
+/** What the badge beside a result means, or undefined when it has none. */
+export function describeBadge(
+  t: TFunction,
+  { typedTotal, appliedTax }: LineResult,
+  settings: CalculationSettings,
+): string | undefined {
+  if (typedTotal) {
+    return t('editor.result.typedTotal', { amount: formatAmount(typedTotal, settings) });
+  }
+  if (!appliedTax) return undefined;
+  return t(`editor.result.tax.${appliedTax.operation}`, { rate: formatPercent(appliedTax.rate) });
+}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useTextMetrics } from '@/components/editor/text/useTextMetrics';
+import type { CaretLine } from '@/components/editor/useCaretLine';
+import { AmountText } from '@/components/ui/AmountText';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CHROME_FONT_SCALE, SPACE, TEXT_VARIANTS } from '@/constants/theme';
+import { defineStyles } from '@/context/PaletteContext';
+import { useCalculationSettings } from '@/context/StoresContext';
+import type { EditorStore } from '@/lib/editor/editorState';
+import { estimateTextWidth, fitFontSize } from '@/lib/editor/resultLayout';
+import { formatAmount } from '@/lib/engine';
+
+import { LineCounts } from './LineCounts';
+import { RecalculationProgress } from './RecalculationProgress';
+import { SuggestionChips } from './SuggestionChips';
+
+const MAX_TOTAL_SHARE = 0.45;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
+
+type Props = { editor: EditorStore; caretLine: CaretLine; onOpenBreakdown: () => void };
+
+/** The note total. Suggestions take the place of its label, so the text area never resizes. */
+export function EditorFooter({ editor, caretLine, onOpenBreakdown }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const settings = useCalculationSettings();
+  const maxTotalWidth = useTextMetrics().editorWidth * MAX_TOTAL_SHARE;
+  const result = useStore(editor, (state) => state.result);
+  const isStale = useStore(editor, (state) => state.progress !== null);
+  const hasSuggestions = caretLine.suggestions.length > 0;
+
+  const totalText = result?.total ? formatAmount(result.total, settings) : '';
+  const { fontSize } = TEXT_VARIANTS.display;
+  const labels = !hasSuggestions && (
+    <View style={styles.labels}>
+      <AppText style={styles.title} {...TEXT_PROPS}>
+        {t('editor.footer.total')}
+      </AppText>
+      <AppText variant="caption" color="mutedText" {...TEXT_PROPS}>
+        {result && !isStale ? (
+          <LineCounts result={result} isCaretLineUnfinished={caretLine.isUnfinished} />
+        ) : (
+          t('editor.footer.calculating')
+        )}
+      </AppText>
+    </View>
+  );
+  const summaryStyle = [styles.summary, !hasSuggestions && styles.fullWidth];
+
+  return (
+    <View style={styles.footer}>
+      {hasSuggestions && <SuggestionChips editor={editor} suggestions={caretLine.suggestions} />}
+      {result?.total ? (
+        <Touchable
+          aria-label={t('editor.footer.totalLabel', { total: totalText })}
+          aria-busy={isStale}
+          accessibilityHint={t('editor.footer.breakdownHint')}
+          onPress={onOpenBreakdown}
+          style={summaryStyle}
+        >
+          {labels}
+          <AmountText
+            amount={result.total}
+            variant="display"
+            color={isStale ? 'mutedText' : 'accent'}
+            allowFontScaling={false}
+            style={{
+              maxWidth: maxTotalWidth,
+              fontSize: fitFontSize(fontSize, estimateTextWidth(totalText), maxTotalWidth),
+            }}
+          />
+          <Icon name="chevron-up" size={16} color="mutedText" />
+        </Touchable>
+      ) : (
+        <View style={summaryStyle}>{labels}</View>
+      )}
+      <RecalculationProgress editor={editor} />
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  footer: {
+    height: 58,
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: 14,
+  },
+  fullWidth: { flex: 1 },
+  labels: { flex: 1 },
+  title: { fontSize: 14, fontWeight: '700' },
+}));

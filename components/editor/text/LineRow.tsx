@@ -1,0 +1,59 @@
+import { memo, type RefObject } from 'react';
+import { Text, View } from 'react-native';
+
+import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
+import { defineStyles } from '@/context/PaletteContext';
+import type { PageRow } from '@/lib/editor/pageRows';
+
+import { ResultCell, type ResultHandlers } from './ResultCell';
+import type { TextMetrics } from './useTextMetrics';
+
+type Props = {
+  row: PageRow;
+  metrics: TextMetrics;
+  columnWidth: number;
+  handlers: ResultHandlers;
+  /** Set on the caret's line only. */
+  caret?: { column: number; viewRef: RefObject<View | null>; isLineUnfinished: boolean };
+};
+
+/** An invisible copy of the line, which wraps as the input does, and its result beside it. */
+export const LineRow = memo(function LineRow(props: Props) {
+  const { row, metrics, columnWidth, handlers, caret } = props;
+  const { id, text, highlights, result, resultWidthEm } = row;
+  const styles = useStyles();
+  const hasResult = result !== null && result.kind !== 'none' && !caret?.isLineUnfinished;
+  return (
+    <View testID="line-row" style={result?.kind === 'total' && styles.total}>
+      <View
+        aria-hidden
+        style={[styles.copy, { minHeight: metrics.lineHeight, marginRight: columnWidth }]}
+      >
+        <Text testID="line-copy" {...metrics.textProps}>
+          <HighlightedSpans text={text} highlights={highlights} />
+        </Text>
+        {caret && (
+          <View ref={caret.viewRef} collapsable={false} style={styles.textBeforeCaret}>
+            <Text {...metrics.textProps}>{text.slice(0, caret.column)}</Text>
+          </View>
+        )}
+      </View>
+      {hasResult && (
+        <ResultCell
+          lineId={id}
+          line={result}
+          widthEm={resultWidthEm}
+          columnWidth={columnWidth}
+          metrics={metrics}
+          handlers={handlers}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = defineStyles((palette) => ({
+  total: { backgroundColor: palette.accentTint },
+  copy: { flexDirection: 'row', opacity: 0 },
+  textBeforeCaret: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row' },
+}));
