@@ -1,3 +1,5 @@
+import type { ErrorCause, ErrorKind } from './errors';
+
 export type TaxRounding = 'down' | 'halfUp' | 'up';
 
 export type CalculationSettings = {
@@ -22,9 +24,44 @@ export type Highlight = Span & { role: HighlightRole };
 
 export type LineKind = 'none' | 'value' | 'assignment' | 'total' | 'error';
 
-export type ErrorKind = 'syntax' | 'divideByZero' | 'unknownVariable' | 'unitMismatch' | 'overflow';
-
 export type TaxOperation = 'add' | 'remove' | 'amount';
 
 /** `rate` is a fraction. */
 export type AppliedTax = { operation: TaxOperation; rate: string };
+
+export type Diagnostic = {
+  cause: ErrorCause;
+  span: Span;
+  /** The words, amounts, units or limit that the error reason names. */
+  subjects: string[];
+  /** True when more typing at the end of the line could resolve the error. */
+  isIncomplete: boolean;
+  /** The whole corrected line, where the error has one obvious fix. */
+  fixedText: string | null;
+};
+
+export type LineResult = {
+  index: number;
+  /** The source line, without its line ending. */
+  text: string;
+  label: string;
+  expression: string;
+  kind: LineKind;
+  value: string | null;
+  unit: string | null;
+  error: ErrorKind | null;
+  diagnostic: Diagnostic | null;
+  /** Null when the line applies no tax, or several different rates. */
+  appliedTax: AppliedTax | null;
+  /** The amount typed on a total line, only when it differs from the computed sum. */
+  typedTotal: Amount | null;
+};
+
+export type NoteResult = {
+  lines: LineResult[];
+  total: Amount | null;
+  /** Value lines that `total` includes. */
+  countedLineCount: number;
+  /** Error lines, and value lines whose unit or currency keeps them out of `total`. */
+  excludedLineCount: number;
+};

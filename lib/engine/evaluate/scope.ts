@@ -1,0 +1,16 @@
+import type { BindingKind } from '../tokenize/token';
+import type { AppliedTax, CalculationSettings } from '../types';
+import type { Value } from '../values/value';
+import type { Ledger } from './Ledger';
+
+/** `value` is null for a forward name, and for a name whose line failed. */
+export type Binding = { kind: BindingKind; value: Value | null };
+
+/** All that evaluating one line reads from the rest of the note. */
+export type Scope = {
+  settings: CalculationSettings;
+  getBinding: (name: string) => Binding | undefined;
+  getLedger: () => Ledger;
+  /** Collects the taxes that the line applies. */
+  appliedTaxes: AppliedTax[];
+};

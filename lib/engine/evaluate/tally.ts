@@ -1,0 +1,99 @@
+import { LineError } from '../errors';
+import type { Span } from '../types';
+import { convertAmount } from '../values/arithmetic';
+import { type Decimal, ExactDecimal, UnboundedDecimal } from '../values/decimal';
+import { createValue, type Value } from '../values/value';
+import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+import type { Unit } from '../vocabulary/units';
+
+type Group = Pick<Value, 'unit' | 'currency' | 'hasDecimals'> & { sum: Decimal; count: number };
+
+/** The exact sums of a set of values, with a group per unit and currency, in no particular order. */
+export type Tally = readonly Group[];
+
+const EMPTY_SUM = new UnboundedDecimal(0);
+
+function getGroup(groups: Group[], { unit, currency, hasDecimals }: Value | Group): Group {
+  for (const group of groups) {
+    if (group.unit === unit && group.currency === currency && group.hasDecimals === hasDecimals)
+      return group;
+  }
+  const group = { unit, currency, hasDecimals, sum: EMPTY_SUM, count: 0 };
+  groups.push(group);
+  return group;
+}
+
+export function updateTally(tally: Tally, addedValues: Value[], removedValues: Value[]): Tally {
+  const groups = tally.map((group) => ({ ...group }));
+  for (const value of addedValues) {
+    const group = getGroup(groups, value);
+    group.sum = group.sum.plus(value.amount);
+    group.count++;
+  }
+  for (const value of removedValues) {
+    const group = getGroup(groups, value);
+    group.sum = group.sum.minus(value.amount);
+    group.count--;
+  }
+  return groups.filter((group) => group.count > 0);
+}
+
+export function mergeTallies(left: Tally, right: Tally): Tally {
+  if (left.length === 0) return right;
+  const groups = left.map((group) => ({ ...group }));
+  for (const added of right) {
+    const group = getGroup(groups, added);
+    group.sum = group.sum.plus(added.sum);
+    group.count += added.count;
+  }
+  return groups;
+}
+
+export function countValues(tally: Tally): number {
+  return tally.reduce((count, group) => count + group.count, 0);
+}
+
+export function listCurrencies(tally: Tally): NonNullable<Value['currency']>[] {
+  const currencies = tally.flatMap(({ currency }) =>
+    currency && currency !== UNSPECIFIED_CURRENCY ? [currency] : [],
+  );
+  return [...new Set(currencies)].sort();
+}
+
+/** Largest first within a dimension. */
+export function listUnits(tally: Tally): Unit[] {
+  const units = new Set(tally.flatMap(({ unit }) => (unit ? [unit] : [])));
+  return [...units].sort(
+    (left, right) => right.size.comparedTo(left.size) || (left.symbol < right.symbol ? -1 : 1),
+  );
+}
+
+function checkUnits(tally: Tally, targetUnit: Unit | null, span: Span): Unit | null {
+  const units = listUnits(tally);
+  const unit = targetUnit ?? units[0] ?? null;
+  const subjects = [[...new Set([...units, unit])].map((each) => each?.symbol).join(', ')];
+  if (tally.some((group) => group.unit?.dimension !== unit?.dimension)) {
+    throw new LineError('mixedDimensionsInTotal', [span], { subjects });
+  }
+  if (!targetUnit && units.length > 1) {
+    const fix = { start: span.end, end: span.end, replacement: ` to ${unit.symbol}` };
+    throw new LineError('mixedUnitsInTotal', [span], { subjects: [...subjects, unit.symbol], fix });
+  }
+  return unit;
+}
+
+/** Different units add up only when `targetUnit` is given. Errors point at `span`. */
+export function sumTally(tally: Tally, targetUnit: Unit | null, span: Span): Value {
+  const currencies = listCurrencies(tally);
+  if (currencies.length > 1)
+    throw new LineError('currencyMismatch', [span], { subjects: currencies });
+  const unit = checkUnits(tally, targetUnit, span);
+  const sum = tally.reduce(
+    (partialSum, group) => partialSum.plus(convertAmount(createValue(group.sum, group.unit), unit)),
+    EMPTY_SUM,
+  );
+  const value = createValue(new ExactDecimal(sum), unit);
+  value.currency = currencies[0] ?? tally.find((group) => group.currency)?.currency ?? null;
+  value.hasDecimals = tally.some((group) => group.hasDecimals);
+  return value;
+}

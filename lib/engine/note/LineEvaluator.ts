@@ -1,0 +1,163 @@
+import { ERROR_KIND_BY_CAUSE, requireLineError } from '../errors';
+import { createDiagnostic } from '../evaluate/createDiagnostic';
+import { Ledger } from '../evaluate/Ledger';
+import { type Outcome, runAction } from '../evaluate/runAction';
+import type { Binding, Scope } from '../evaluate/scope';
+import { parseSource } from '../parse/parseSource';
+import type { Statement } from '../parse/statement';
+import type { BindingKind } from '../tokenize/token';
+import type { AppliedTax, CalculationSettings, Diagnostic, LineResult } from '../types';
+import { areValuesEqual, toAmount, type Value } from '../values/value';
+import type { Dependency, LineRecord } from './lineRecord';
+
+const RULED_LINE = /^\s*[^\s\wぁ-鿿]{3,}\s*$/;
+
+function getOnlyTax([first, ...others]: AppliedTax[]): AppliedTax | null {
+  const isUniform = others.every(
+    (tax) => tax.rate === first.rate && tax.operation === first.operation,
+  );
+  return isUniform ? first : null;
+}
+
+function createLineResult(
+  index: number,
+  text: string,
+  statement: Statement,
+  outcome: Outcome | null,
+  diagnostic: Diagnostic | null,
+): LineResult {
+  const isText = !outcome && !diagnostic;
+  return {
+    index,
+    text,
+    label: isText ? text.trim() : statement.label,
+    expression: isText ? '' : statement.expressionText,
+    kind: outcome?.kind ?? (isText ? 'none' : 'error'),
+    value: outcome?.value.amount.toFixed() ?? null,
+    unit: outcome?.value.unit?.symbol ?? null,
+    error: diagnostic && ERROR_KIND_BY_CAUSE[diagnostic.cause],
+    diagnostic,
+    appliedTax: null,
+    typedTotal: outcome?.typedValue ? toAmount(outcome.typedValue) : null,
+  };
+}
+
+function createBinding(
+  kind: BindingKind,
+  value: Value | null,
+  previous: LineRecord | undefined,
+): Binding {
+  return previous?.binding?.kind === kind && previous.value === value
+    ? previous.binding
+    : { kind, value };
+}
+
+/** Evaluates the lines of one note from top to bottom, and records what each of them reads. */
+export class LineEvaluator implements Scope {
+  readonly ledger = new Ledger();
+  readonly bindings = new Map<string, Binding>();
+  appliedTaxes: AppliedTax[] = [];
+  private dependencies: Dependency[] = [];
+  private readsLedger = false;
+
+  constructor(readonly settings: CalculationSettings) {}
+
+  getBinding(name: string): Binding | undefined {
+    const binding = this.bindings.get(name);
+    this.dependencies.push({ name, binding });
+    return binding;
+  }
+
+  getLedger(): Ledger {
+    this.readsLedger = true;
+    return this.ledger;
+  }
+
+  /** `previous` is this line's record from the previous evaluation, possibly for another text. */
+  evaluateLine(
+    index: number,
+    text: string,
+    isFirstLine: boolean,
+    previous: LineRecord | undefined,
+  ): LineRecord {
+    const isSameLine = previous?.result.text === text && previous.isFirstLine === isFirstLine;
+    let record: LineRecord;
+    if (isSameLine && this.isResultValid(previous)) {
+      const hasMoved = previous.result.index !== index;
+      record = hasMoved ? { ...previous, result: { ...previous.result, index } } : previous;
+    } else {
+      this.dependencies = [];
+      const statement =
+        isSameLine && this.isStatementValid(previous)
+          ? previous.statement
+          : parseSource(text, isFirstLine, this.getBindingKind);
+      record = this.runStatement(index, text, isFirstLine, statement, previous);
+    }
+    this.commitRecord(record);
+    return record;
+  }
+
+  private readonly getBindingKind = (name: string): BindingKind | undefined =>
+    this.getBinding(name)?.kind;
+
+  private isResultValid({ dependencies, readsLedger }: LineRecord): boolean {
+    for (let index = 0; index < dependencies.length; index++) {
+      if (this.bindings.get(dependencies[index].name) !== dependencies[index].binding) return false;
+    }
+    return !readsLedger;
+  }
+
+  private isStatementValid({ dependencies }: LineRecord): boolean {
+    const kindsByName = new Map(dependencies.map(({ name, binding }) => [name, binding?.kind]));
+    return [...kindsByName].every(([name, kind]) => this.getBindingKind(name) === kind);
+  }
+
+  private runStatement(
+    index: number,
+    text: string,
+    isFirstLine: boolean,
+    statement: Statement,
+    previous: LineRecord | undefined,
+  ): LineRecord {
+    this.readsLedger = false;
+    this.appliedTaxes = [];
+    this.ledger.segment = previous?.segment ?? null;
+
+    let outcome: Outcome | null = null;
+    let diagnostic: Diagnostic | null = null;
+    try {
+      outcome = runAction(statement.action, this);
+    } catch (error) {
+      diagnostic = createDiagnostic(requireLineError(error), text, statement.expressionSpan);
+    }
+    const result = createLineResult(index, text, statement, outcome, diagnostic);
+    if (outcome && this.appliedTaxes.length > 0) result.appliedTax = getOnlyTax(this.appliedTaxes);
+    if (statement.closes && result.kind !== 'value') this.getLedger().closeRange(statement.closes);
+
+    // An equal result keeps its objects, so the lines that depend on it stay valid.
+    let value: Value | null = outcome?.value ?? null;
+    if (value && previous?.value && areValuesEqual(value, previous.value)) value = previous.value;
+    const binding = this.canBind(statement, result)
+      ? createBinding(statement.bindingKind, value, previous)
+      : null;
+
+    const { dependencies, readsLedger } = this;
+    const segment = readsLedger ? this.ledger.segment : null;
+    return { result, statement, value, binding, isFirstLine, dependencies, readsLedger, segment };
+  }
+
+  /** A label names its line only if the note never assigns that name. */
+  private canBind({ name, bindingKind }: Statement, { kind }: LineResult): boolean {
+    if (name === null || bindingKind === 'variable') return name !== null;
+    if (kind === 'none') return false;
+    const currentKind = this.getBindingKind(name);
+    return currentKind !== 'variable' && currentKind !== 'forward';
+  }
+
+  private commitRecord({ result, statement, value, binding }: LineRecord): void {
+    if (binding && statement.name !== null) this.bindings.set(statement.name, binding);
+    this.ledger.recordResult(result.kind, value);
+    if (result.kind === 'none' && this.ledger.isBelowTotal)
+      this.ledger.isBelowTotal = RULED_LINE.test(result.text);
+  }
+}

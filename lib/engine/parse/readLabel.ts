@@ -1,0 +1,29 @@
+import { type NormalizedLine, sliceSource } from '../normalize';
+import { joinTokenTexts } from '../select/tokenQueries';
+import type { Token } from '../tokenize/token';
+
+export type Label = {
+  /** As typed. */
+  text: string;
+  /** The normalized words, without dates, counts and remarks. */
+  name: string;
+  /** Whether a dash or a sign follows the label. */
+  isDashed: boolean;
+};
+
+const SEPARATORS = new Set(['-', '*', ':', '=', '@', ',', '、', '.', '…', '→']);
+
+/** The label is the text before the run or, if there is none, the text after it. */
+export function readLabel(line: NormalizedLine, tokens: Token[], run: Token[]): Label {
+  const runIndex = run.length > 0 ? tokens.indexOf(run[0]) : tokens.length;
+  const before = tokens.slice(0, runIndex);
+  const after = tokens.slice(tokens.indexOf(run[run.length - 1]) + 1);
+  const isWord = (token: Token): boolean => token.kind === 'word';
+  const side = before.some(isWord) || !after.some(isWord) ? before : after;
+  const parts = side.filter((token) => !SEPARATORS.has(token.text));
+  return {
+    text: parts.length > 0 ? sliceSource(line, parts[0].start, parts[parts.length - 1].end) : '',
+    name: joinTokenTexts(side.filter(isWord)),
+    isDashed: tokens[runIndex - 1]?.text === '-' || run[0]?.position === 'prefix',
+  };
+}

@@ -1,0 +1,31 @@
+import type { LineError } from '../errors';
+import type { Span } from '../types';
+import type { Expression } from './expression';
+
+/** What a line does once it is evaluated. */
+export type Action =
+  /** Adds to the sums. */
+  | { type: 'value'; expression: Expression }
+  | { type: 'assignment'; expression: Expression }
+  /** Shows a result that no sum includes. */
+  | { type: 'total'; expression: Expression }
+  /** A total with an amount typed after it. A tentative one is a total only if they are equal. */
+  | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
+  /** Restates the total directly below one, and is a value elsewhere: 現金 5,000円. */
+  | { type: 'payment'; expression: Expression }
+  /** Is text unless a value line is above it: 消費税, Food total. */
+  | { type: 'afterValues'; action: Action; otherwise: Action | null }
+  | { type: 'error'; error: LineError };
+
+export type Statement = {
+  /** Null for a line without arithmetic. */
+  action: Action | null;
+  label: string;
+  expressionText: string;
+  expressionSpan: Span;
+  /** The normalized name by which later lines refer to this one. */
+  name: string | null;
+  bindingKind: 'variable' | 'label' | 'dashedLabel';
+  /** The range of lines that ends here, even if this line fails. */
+  closes: 'section' | 'subtotal' | null;
+};

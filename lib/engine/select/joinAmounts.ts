@@ -1,0 +1,64 @@
+import { createToken, type LineContext, type Token } from '../tokenize/token';
+import { addValues } from '../values/arithmetic';
+import { SUBUNIT_BY_SYMBOL } from '../vocabulary/units';
+import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
+
+/** A token that replaces the first `tokenCount` tokens. */
+type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
+
+/** 5 ft 10 in, 4時間30分. */
+function joinQuantities([first, ...rest]: Token[]): Join | null {
+  if (!isQuantity(first) || !first.value || first.text.includes(':')) return null;
+  let { value } = first;
+  let { unit } = value;
+  let tokenCount = 1;
+  for (const part of rest) {
+    if (!unit || !part.value?.unit || SUBUNIT_BY_SYMBOL[unit.symbol] !== part.value.unit.symbol)
+      break;
+    value = addValues(value, part.value);
+    unit = part.value.unit;
+    tokenCount++;
+  }
+  return tokenCount > 1 ? { kind: 'amount', value, tokenCount } : null;
+}
+
+/** 2〜3個, 10-15 min, 大さじ1〜2. */
+function joinRange([low, mark, high]: Token[]): Join | null {
+  if (!low.value || !high?.value || !low.value.amount.lessThan(high.value.amount)) {
+    const isMeasureRange = isQuantity(low) && mark?.text === '~' && isInteger(high, 1);
+    return isMeasureRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
+  }
+  const isHyphen = mark.text === '-' && areTouching(low, mark) && areTouching(mark, high);
+  const isRange = mark.text === '~' || (isHyphen && isPrice(low));
+  const hasSuffix = high.kind === 'count' || isQuantity(high);
+  return isRange && hasSuffix ? { kind: 'literal', value: null, tokenCount: 3 } : null;
+}
+
+/** 100円単位で切り上げ, 切り上げ 100円単位, round up to the nearest 5. */
+function joinRoundingStep(tokens: Token[]): Join | null {
+  const tokenCount = tokens[2]?.kind === 'word' ? 4 : 3;
+  const phrase = tokens.slice(0, tokenCount);
+  const rounding = [phrase[0], phrase[tokenCount - 1]].find(isRounding);
+  const step = phrase.find(isPrice);
+  const hasStepWord = phrase.some((token) => token.kind === 'step');
+  return rounding && step && hasStepWord
+    ? { kind: rounding.kind, value: step.value, tokenCount }
+    : null;
+}
+
+const MAX_JOINED_TOKEN_COUNT = 4;
+
+/** Replaces each sequence of tokens that spells one amount or one phrase with a single token. */
+export function joinAmounts(line: LineContext, tokens: Token[]): void {
+  for (let index = 0; index < tokens.length - 1; index++) {
+    if (tokens[index].position === 'text') continue;
+    const upcoming = tokens.slice(index, index + MAX_JOINED_TOKEN_COUNT);
+    const join = joinQuantities(upcoming) ?? joinRange(upcoming) ?? joinRoundingStep(upcoming);
+    if (!join) continue;
+    const parts = upcoming.slice(0, join.tokenCount);
+    const token = createToken(join.kind, line.text, parts[0].start, parts[parts.length - 1].end);
+    token.value = join.value;
+    token.errorCause = parts.find((part) => part.errorCause)?.errorCause ?? null;
+    tokens.splice(index, parts.length, token);
+  }
+}

@@ -1,0 +1,48 @@
+import { setKind, type Token } from '../tokenize/token';
+import { QUALIFIER_WORDS, UNCOUNTED_WORDS } from '../vocabulary/labels';
+import { findArithmeticNeighbor, isInteger, isPrice, type Neighbor } from './tokenQueries';
+
+const MAX_NOUN_PHRASE_LENGTH = 3;
+const LEADING_ZERO = /^0\d/;
+const PLURAL_NOUN = /^[a-z-]+[^s'u]s$/;
+
+/** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
+function countsNoun(tokens: Token[], index: number): boolean {
+  for (const word of tokens.slice(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH)) {
+    if (word.kind !== 'word' || word.text === 'in' || QUALIFIER_WORDS.has(word.text)) return false;
+    if (tokens[index].text === '1') return true;
+    if (PLURAL_NOUN.test(word.text) && !UNCOUNTED_WORDS.has(word.text)) return true;
+  }
+  return false;
+}
+
+/** Marks integers that are amounts only inside arithmetic: counts of a noun, and codes like 0042. */
+export function markCounts(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    if (!isInteger(token)) return;
+    if (LEADING_ZERO.test(token.text) || (isInteger(token, 2) && countsNoun(tokens, index))) {
+      setKind(token, 'count');
+    }
+  });
+}
+
+function expectsOperand(token: Neighbor): boolean {
+  return token?.position === 'infix' || token?.kind === 'open' || token?.kind === 'function';
+}
+
+function isInsideArithmetic(tokens: Token[], index: number): boolean {
+  const left = findArithmeticNeighbor(tokens, index, -1);
+  const right = findArithmeticNeighbor(tokens, index, 1);
+  // In "198円 + 卵 10個入り 268円" the count belongs to the label of the second term.
+  if ((left?.kind === 'plus' || left?.kind === 'minus') && isPrice(right)) {
+    return !tokens.slice(0, index).some(isPrice);
+  }
+  if (expectsOperand(left) && left?.kind !== 'discount') return true;
+  return (right?.position === 'infix' && right.kind !== 'discount') || right?.kind === 'conversion';
+}
+
+export function markCountsOutsideArithmetic(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    if (token.kind === 'count' && !isInsideArithmetic(tokens, index)) setKind(token, 'literal');
+  });
+}

@@ -1,0 +1,43 @@
+import type { Token } from '../tokenize/token';
+import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
+
+/** Consecutive tokens of arithmetic, and the text that directly precedes them. */
+export type Run = { tokens: Token[]; textBefore: Token[] };
+
+/** The 30% of "3,000円 30%オフ" and the 500 of "20% off 500" continue their run. */
+function continuesRun(tokens: Token[], index: number): boolean {
+  return (
+    isAdjustment(tokens[index + 1]) ||
+    (tokens[index - 1].kind === 'off' && tokens[index - 1].text.startsWith('off'))
+  );
+}
+
+/** A date or a clock time in an operand's position stays in the run, so that parsing rejects it. */
+function replacesOperand(tokens: Token[], index: number): boolean {
+  const next = tokens[index + 1];
+  const isLast = !startsOperand(next) && next?.position !== 'text';
+  return tokens[index].kind === 'literal' && tokens[index - 1]?.position === 'infix' && isLast;
+}
+
+/** Starts a new run wherever two operands meet outside parentheses. */
+export function splitRuns(tokens: Token[]): Run[] {
+  const runs: Run[] = [];
+  let textBefore: Token[] = [];
+  let previous: Token | undefined;
+  let depth = 0;
+  tokens.forEach((token, index) => {
+    if (token.position === 'text' && !replacesOperand(tokens, index)) {
+      textBefore.push(token);
+      return;
+    }
+    const meetsOperand = depth <= 0 && endsOperand(previous) && startsOperand(token);
+    if (!previous || (meetsOperand && !continuesRun(tokens, index)))
+      runs.push({ tokens: [], textBefore });
+    runs[runs.length - 1].tokens.push(token);
+    if (token.kind === 'open') depth++;
+    if (token.kind === 'close') depth--;
+    textBefore = [];
+    previous = token;
+  });
+  return runs;
+}

@@ -1,0 +1,93 @@
+import { isSumKind, type Token } from '../tokenize/token';
+
+/** The neighbours of the first and the last token are undefined. */
+export type Neighbor = Token | undefined;
+
+const UNSIGNED_INTEGER = /^\d+$/;
+
+export function isSign(token: Neighbor): boolean {
+  return token?.kind === 'negative' || token?.kind === 'positive';
+}
+
+export function startsOperand(token: Neighbor): boolean {
+  return token?.position === 'operand' || token?.kind === 'open' || token?.kind === 'function';
+}
+
+export function endsOperand(token: Neighbor): boolean {
+  return token?.position === 'operand' || token?.position === 'postfix';
+}
+
+export function isWordLike(token: Neighbor): boolean {
+  const kind = token?.kind;
+  return kind === 'word' || kind === 'name' || kind === 'previous' || isSumKind(kind);
+}
+
+export function isAmount(token: Neighbor): boolean {
+  return token?.kind === 'amount';
+}
+
+export function isMoney(token: Neighbor): boolean {
+  return isAmount(token) && Boolean(token?.value?.currency);
+}
+
+export function isQuantity(token: Neighbor): boolean {
+  return isAmount(token) && Boolean(token?.value?.unit);
+}
+
+export function isPercent(token: Neighbor): boolean {
+  return isAmount(token) && Boolean(token?.value?.isPercent);
+}
+
+/** Money or a plain number. */
+export function isPrice(token: Neighbor): boolean {
+  return isAmount(token) && !isQuantity(token) && !isPercent(token);
+}
+
+export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
+  return (
+    token?.kind === 'amount' &&
+    token.text.length <= maxDigitCount &&
+    UNSIGNED_INTEGER.test(token.text)
+  );
+}
+
+/** The 引き of 20%引き or the 増 of 2割増. */
+export function isAdjustment(token: Neighbor): boolean {
+  return token?.kind === 'off' || token?.kind === 'markup';
+}
+
+export function isRounding(token: Neighbor): boolean {
+  return token?.kind === 'roundDown' || token?.kind === 'roundUp' || token?.kind === 'roundHalfUp';
+}
+
+export function isTaxPhrase(token: Neighbor): boolean {
+  const kind = token?.kind;
+  return (
+    kind === 'taxAdd' || kind === 'taxRemove' || kind === 'taxAmount' || kind === 'reducedRate'
+  );
+}
+
+export function areTouching(left: Neighbor, right: Neighbor): boolean {
+  return left !== undefined && left.end === right?.start;
+}
+
+/** Returns the nearest token before or after `index` that is not text. */
+export function findArithmeticNeighbor(
+  tokens: Token[],
+  index: number,
+  direction: 1 | -1,
+): Neighbor {
+  let neighborIndex = index + direction;
+  while (tokens[neighborIndex]?.position === 'text') neighborIndex += direction;
+  return tokens[neighborIndex];
+}
+
+/** Joins the texts of `tokens` with one space wherever they do not touch. */
+export function joinTokenTexts(tokens: Token[]): string {
+  return tokens
+    .map(
+      (token, index) =>
+        (index === 0 || areTouching(tokens[index - 1], token) ? '' : ' ') + token.text,
+    )
+    .join('');
+}

@@ -1,0 +1,32 @@
+import { KEYWORDS } from '../vocabulary/keywords';
+import { hasDiscountWord } from '../vocabulary/labels';
+import { matchSpelling } from '../vocabulary/spellingTable';
+import { IDENTIFIER_TAIL, skipPattern } from './characters';
+import { isAssignedName, isSumKind, type LineContext } from './token';
+
+const YEN_AMOUNT = /-?[\d,.]+[千万]?円/y;
+
+function isOperandWord(line: LineContext, word: string): boolean {
+  const kind = matchSpelling(KEYWORDS, word, 0)?.meaning;
+  return isSumKind(kind) || kind === 'previous' || word === 'sqrt' || isAssignedName(line, word);
+}
+
+/** Whether the hyphens between `parts` are minus signs: price-tax, coupon-50. */
+function isSubtraction(line: LineContext, parts: string[]): boolean {
+  return (
+    parts.some((part) => isOperandWord(line, part)) ||
+    parts.every((part) => line.getBindingKind(part)) ||
+    (hasDiscountWord(parts[0]) && /^\d/.test(parts[1]))
+  );
+}
+
+/** Extends the word from `start` to `end` over the digits and hyphenated parts joined to it. */
+export function findIdentifierEnd(line: LineContext, start: number, end: number): number {
+  const { text } = line;
+  if (skipPattern(YEN_AMOUNT, text, end) > end) return end;
+  const identifierEnd = skipPattern(IDENTIFIER_TAIL, text, end);
+  if (identifierEnd === end) return end;
+  const parts = text.slice(start, identifierEnd).split('-');
+  const isSplit = parts.length > 1 && isSubtraction(line, parts);
+  return isSplit ? Math.max(end, start + parts[0].length) : identifierEnd;
+}

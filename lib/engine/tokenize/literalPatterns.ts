@@ -1,0 +1,54 @@
+// Sticky patterns for text that holds digits or operators and is not arithmetic.
+
+const YEAR = '(?:19\\d\\d|20(?!00)\\d\\d)';
+export const RECENT_YEAR = '20[23]\\d';
+export const MONTH = '(?:1[0-2]|0?[1-9])';
+export const DAY = '(?:3[01]|[12]\\d|0?[1-9])';
+const MONTH_NAME =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
+  'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?';
+const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)?`;
+const HYPHEN = '[-−]';
+const RANGE_MARK = ' ?[-−~] ?';
+export const MERIDIEM = '[ap]\\.?m\\.?(?![a-z])';
+const NUMBER_END = '(?![\\d%円]|[.,:]\\d)';
+
+function compileAlternatives(sources: Record<string, string>): RegExp {
+  return new RegExp(Object.values(sources).join('|'), 'y');
+}
+
+export const LITERAL_AT_DIGIT = compileAlternatives({
+  isoDate: `${YEAR}(?:/${MONTH}/|${HYPHEN}${MONTH}${HYPHEN})${DAY}${NUMBER_END}`,
+  yearLastDate: `${DAY}(?:/${DAY}/(?:${YEAR}|[23]\\d)|-${DAY}-${YEAR})${NUMBER_END}`,
+  yearAndMonth: `${RECENT_YEAR}[-/]0[1-9]${NUMBER_END}`,
+  dateRange: `${MONTH}/${DAY} ?~ ?(?:${MONTH}/)?${DAY}${NUMBER_END}`,
+  japaneseDate: `(?:\\d{1,4}年 ?)?${MONTH}月 ?${DAY}(?:日?${RANGE_MARK}(?:${MONTH}月)?${DAY})?日`,
+  dayAndMonthName: `${ORDINAL_DAY}(?:-${ORDINAL_DAY})? ${MONTH_NAME}(?:,? ${RECENT_YEAR}${NUMBER_END})?`,
+  clockTime: `\\d{1,2}:\\d\\d(?::\\d\\d)?(?!\\d)(?: ?${MERIDIEM})?`,
+  clockHour: `\\d{1,2} ?${MERIDIEM}`,
+  japaneseClockTime: '\\d{1,2}時(?!間)(?:\\d{1,2}分|半)?',
+  domesticPhone: `0\\d{1,4}${HYPHEN}\\d{1,4}${HYPHEN}\\d{3,4}(?!\\d)`,
+  northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
+  postalCode: `\\d{3}${HYPHEN}0\\d{3}(?!\\d)`,
+  dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
+  streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:[a-z]+ ){1,2}(?:st|street|ave|avenue|rd|road|blvd)\\b`,
+});
+
+export const LITERAL_AT_LETTER = compileAlternatives({
+  url: '(?:https?://|www\\.)[^ ]*|[\\w.-]{1,64}\\.(?:com|org|net|jp)/[^ ]*',
+  email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
+  serialNumber: 'no\\. ?\\d[^ ]*',
+  phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
+  monthNameAndYear: `${MONTH_NAME},? ${RECENT_YEAR}${NUMBER_END}`,
+  monthNameAndDay:
+    `${MONTH_NAME} ?${ORDINAL_DAY}(?:[-~]${ORDINAL_DAY})?${NUMBER_END}` +
+    `(?:,? ${RECENT_YEAR}${NUMBER_END})?`,
+});
+
+export const LITERAL_AT_SYMBOL = compileAlternatives({
+  rule: '[-−]{3,}|={2,}|\\*{2,}\\d*|\\+{3,}',
+  numberSign: '[#№][^ )]+',
+  postalCode: '〒 ?[-−\\d]+',
+  internationalPhone: '\\+\\d{1,3}[- ]\\(?\\d{1,4}\\)?[- ]\\d{3,4}[- ]\\d{4}(?!\\d)',
+  areaCodePhone: '\\(\\d{2,4}\\) ?\\d{3,4}-\\d{4}(?!\\d)',
+});

@@ -1,0 +1,45 @@
+import { KEYWORDS, SUM_ENDINGS } from '../vocabulary/keywords';
+import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
+import { isDigit, isHiragana, isLatinLetter, isLetter, skipPattern } from './characters';
+import { KANJI_NUMERAL } from './readNumeral';
+import type { TokenKind } from './token';
+
+const MAX_KEYWORDS_PER_WORD = 4;
+
+/** Whether the letters from `index` to the end of their word are all keywords: の半額, 税込軽減. */
+export function isKeywordSequence(text: string, index: number): boolean {
+  let end = index;
+  for (let count = 0; count < MAX_KEYWORDS_PER_WORD; count++) {
+    const keyword = matchSpelling(KEYWORDS, text, end);
+    if (!keyword) return false;
+    end += keyword.text.length;
+    if (!isLetter(text, end)) return true;
+  }
+  return false;
+}
+
+/**
+ * Returns the keyword at `index`, unless it is only the start of a longer word, as in 合計人数.
+ * Directly after an amount, an inflection may follow it, and anything may follow の.
+ */
+export function matchKeyword(
+  text: string,
+  index: number,
+  touchesOperand: boolean,
+): Spelling<TokenKind> | undefined {
+  const keyword = matchSpelling(KEYWORDS, text, index);
+  if (!keyword) return undefined;
+  const end = index + keyword.text.length;
+  if (isLatinLetter(text, index)) {
+    const isIdentifier = isDigit(text, end) && keyword.text !== 'x';
+    return isIdentifier || (isLetter(text, end) && !touchesOperand) ? undefined : keyword;
+  }
+  const isInflected = touchesOperand && (isHiragana(text, end) || keyword.meaning === 'of');
+  const isSign = keyword.meaning === 'minus' && skipPattern(KANJI_NUMERAL, text, end) > end;
+  return isInflected || isSign || isKeywordSequence(text, index) ? keyword : undefined;
+}
+
+/** A compound that ends in a sum keyword, such as 食費合計, is that sum. */
+export function getWordKind(word: string): TokenKind {
+  return SUM_ENDINGS.find(({ ending }) => word.endsWith(ending))?.kind ?? 'word';
+}

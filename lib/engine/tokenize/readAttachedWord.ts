@@ -1,0 +1,61 @@
+import { isLoneX } from '../vocabulary/spellingTable';
+import { FILLER_SUFFIXES, ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
+import { isDigit, isLatinLetter, JAPANESE_LETTERS, LETTERS, NAME, skipPattern } from './characters';
+import { findIdentifierEnd } from './findIdentifierEnd';
+import { getWordKind, matchKeyword } from './matchKeyword';
+import { createToken, type LineContext, type Token } from './token';
+
+/** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
+export function endsAmount(text: string, index: number): boolean {
+  const wordEnd = skipPattern(LETTERS, text, index);
+  return (
+    wordEnd === index ||
+    isLoneX(text, index) ||
+    FILLER_SUFFIXES.has(text.slice(index, wordEnd)) ||
+    matchKeyword(text, index, true) !== undefined
+  );
+}
+
+function isOrdinal(suffix: string): boolean {
+  return (
+    ORDINAL_SUFFIXES.some((ordinal) => suffix.startsWith(ordinal)) ||
+    ORDINAL_INFIXES.some((ordinal) => suffix.includes(ordinal))
+  );
+}
+
+function readLatinIdentifier(line: LineContext, number: Token): Token {
+  const end = findIdentifierEnd(line, number.start, number.end);
+  return end > number.end ? createToken('word', line.text, number.start, end) : number;
+}
+
+/**
+ * Joins `number` with the unlisted letters that touch it. The result is a word (7UP, 2日目), a
+ * count (10個入り) or `number` itself. `numeralEnd` is where its listed suffix starts.
+ */
+export function readAttachedWord(line: LineContext, number: Token, numeralEnd: number): Token {
+  const { text } = line;
+  if (text[numeralEnd] === '-' && isLatinLetter(text, numeralEnd + 1)) {
+    return readLatinIdentifier(line, number);
+  }
+  const isCount = number.kind === 'count';
+  if (!isCount && endsAmount(text, number.end)) return number;
+
+  const end = skipPattern(JAPANESE_LETTERS, text, number.end);
+  const suffix = text.slice(numeralEnd, end);
+  const wordKind = getWordKind(suffix);
+  if (wordKind !== 'word' || isOrdinal(suffix))
+    return createToken(wordKind, text, number.start, end);
+  if (endsAmount(text, number.end)) return number;
+
+  const attachedName = text.slice(number.end, skipPattern(NAME, text, number.end));
+  if (line.getBindingKind(attachedName) === 'variable') return number;
+  if (end === number.end)
+    return number.value?.isPercent ? number : readLatinIdentifier(line, number);
+  // In パン150牛乳200 the letters are the next label.
+  if (!isCount && numeralEnd - number.start > 1 && isDigit(text, end)) return number;
+  return {
+    ...createToken('count', text, number.start, end),
+    value: number.value,
+    errorCause: number.errorCause,
+  };
+}

@@ -1,0 +1,86 @@
+import { SYMBOLS } from '../vocabulary/keywords';
+import { isDigit, NAME, skipPattern, skipSpaces } from './characters';
+import { LITERAL_AT_DIGIT, LITERAL_AT_LETTER, LITERAL_AT_SYMBOL } from './literalPatterns';
+import { readAmount, readPrefixedMoney } from './readAmount';
+import { readTimeRange } from './readTimeRange';
+import { readConversion, readRate } from './readUnitPhrase';
+import { readWord } from './readWord';
+import { createToken, type LineContext, type Token } from './token';
+
+function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
+  const end = skipPattern(pattern, text, start);
+  return end > start ? createToken('literal', text, start, end) : null;
+}
+
+function readUnitPhrase(
+  line: LineContext,
+  start: number,
+  previous: Token | undefined,
+): Token | null {
+  if (!previous) return null;
+  return readConversion(line, start) ?? readRate(line, start);
+}
+
+function readAtLetter(
+  line: LineContext,
+  start: number,
+  nameEnd: number,
+  previous: Token | undefined,
+): Token {
+  const { text } = line;
+  const bindingKind = line.getBindingKind(text.slice(start, nameEnd));
+  if (bindingKind === 'variable') return createToken('name', text, start, nameEnd);
+  // The digits of a name that is assigned further down, such as 単価2, are not an amount.
+  if (bindingKind === 'forward' && isDigit(text, nameEnd - 1))
+    return createToken('word', text, start, nameEnd);
+  return (
+    readUnitPhrase(line, start, previous) ??
+    readLiteral(LITERAL_AT_LETTER, text, start) ??
+    readTimeRange(text, start) ??
+    readPrefixedMoney(line, start) ??
+    readWord(line, start, previous?.end === start)
+  );
+}
+
+function readAtSymbol(line: LineContext, start: number, previous: Token | undefined): Token {
+  const { text } = line;
+  // A dot after a word or a dot is not a decimal point: "approx.5", "tea...5".
+  const isPunctuation =
+    text[start] === '.' && previous?.end === start && previous.position === 'text';
+  return (
+    readLiteral(LITERAL_AT_SYMBOL, text, start) ??
+    readUnitPhrase(line, start, previous) ??
+    readPrefixedMoney(line, start) ??
+    (isPunctuation ? null : readAmount(line, start)) ??
+    createToken(SYMBOLS.get(text[start]) ?? 'punctuation', text, start, start + 1)
+  );
+}
+
+function readToken(line: LineContext, start: number, previous: Token | undefined): Token {
+  const { text } = line;
+  if (isDigit(text, start)) {
+    const token =
+      readTimeRange(text, start) ??
+      readLiteral(LITERAL_AT_DIGIT, text, start) ??
+      readAmount(line, start);
+    if (token) return token;
+  }
+  const nameEnd = skipPattern(NAME, text, start);
+  return nameEnd > start
+    ? readAtLetter(line, start, nameEnd, previous)
+    : readAtSymbol(line, start, previous);
+}
+
+export function tokenizeLine(line: LineContext, start: number, end: number): Token[] {
+  const tokens: Token[] = [];
+  let token: Token | undefined;
+  for (
+    let index = skipSpaces(line.text, start);
+    index < end;
+    index = skipSpaces(line.text, token.end)
+  ) {
+    token = readToken(line, index, token);
+    tokens.push(token);
+  }
+  return tokens;
+}
