@@ -12,9 +12,12 @@ import { deviceSharingService } from '@/lib/sharing/deviceSharingService';
 import { emulateFontScale } from './browserFontScale';
 import { BrowserNoteTextInput } from './BrowserNoteTextInput';
 import { browserSharingService } from './browserSharingService';
+import { DevControls } from './DevControls';
 import { createFakeAdService } from './fakeAdService';
 import { createFakeBillingService } from './fakeBillingService';
+import { launchParameters } from './launchParameters';
 import { loadBrowserFonts, loadExpoGoFonts } from './loadFonts';
+import { restoreOutcomes } from './outcomeControls';
 
 const isBrowser = Platform.OS === 'web';
 const ads = createFakeAdService();
@@ -34,15 +37,20 @@ function setBrowserColorScheme(scheme: string): void {
 }
 
 const fontsLoaded = isBrowser ? loadBrowserFonts() : loadExpoGoFonts();
+const servicesLoaded = restoreOutcomes(ads, billing).then(() =>
+  ads.getState().endpoint === 'set' ? services : { ...services, ads: null },
+);
 
-if (isBrowser) {
-  const fontScale = new URLSearchParams(window.location.search).get('fontScale');
-  if (fontScale) emulateFontScale(Number(fontScale));
-}
+const fontScale = launchParameters.get('fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
 function DevApp(): ReactElement {
   use(fontsLoaded);
-  return <AppRoot services={services} />;
+  return (
+    <AppRoot services={use(servicesLoaded)}>
+      <DevControls ads={ads} billing={billing} />
+    </AppRoot>
+  );
 }
 
 registerRootComponent(DevApp);
