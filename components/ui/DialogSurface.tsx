@@ -8,7 +8,8 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { defineStyles } from '@/context/PaletteContext';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
+import type { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 
 export type DialogAction = ComponentProps<typeof Button>;
 
@@ -37,11 +38,7 @@ export function DialogSurface({ title, children, actions, onDismiss }: Props): R
               {title}
             </AppText>
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} style={styles.action} />
-              ))}
-            </View>
+            <ButtonRow buttons={actions} />
           </ScrollView>
         </Modal>
       </View>
@@ -61,6 +58,4 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   content: { gap: SPACE.md, padding: 20 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -20,8 +20,8 @@ Pizza $18 × 2
 Salad $14
 Drinks $7.50 × people
 total
-bill = total + 18%
-Each pays bill ÷ people`,
+bill = total + 18% tip
+each = bill ÷ people`,
   },
   budget: {
     description: 'See what is left each month',
@@ -33,7 +33,7 @@ Utilities 180
 Phone 45 × 2
 fixed = total
 # Everyday
-Groceries 130 × 4 weeks
+Groceries 130 × 4
 Transport 160
 everyday = total
 savings = income − fixed − everyday`,

@@ -47,7 +47,7 @@ export const guide = {
     units: [
       '5 km to mi',
       '5 ft 10 in to cm',
-      '150 lb to kg',
+      '2 kg to lb',
       '1.2 kg + 300 g',
       '250 g × 3',
       '1/2 cup to tbsp',
@@ -59,7 +59,7 @@ export const guide = {
       '8 h − 45 min',
       '90 min to h',
       '25 min × 4',
-      '3 weeks to days',
+      '3 days to h',
       '$18 × 7.5 h',
     ],
   },

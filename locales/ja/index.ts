@@ -1,4 +1,5 @@
 import { ads } from './ads';
+import { breakdown } from './breakdown';
 import { common } from './common';
 import { data } from './data';
 import { deletedNotes } from './deletedNotes';
@@ -13,6 +14,7 @@ import { templates } from './templates';
 
 export const ja = {
   ads,
+  breakdown,
   common,
   data,
   deletedNotes,

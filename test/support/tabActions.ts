@@ -1,8 +1,39 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './renderApp';
+import { getTextContent } from './editorDriver';
+import { advanceTime, pressButton } from './renderApp';
 
 export async function openTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
   await advanceTime();
+}
+
+export async function selectOption(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime();
+}
+
+/** Types `text` into a dialog's field and presses Save. */
+export async function submitField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pressButton('Save');
+}
+
+/** Returns the cards whose note has `title`, in list order. */
+export function queryNoteCards(title) {
+  return screen.queryAllByRole('button', { name: new RegExp(`^${title},`) });
+}
+
+export function getNoteCard(title) {
+  return screen.getByRole('button', { name: new RegExp(`^${title},`) });
+}
+
+export async function swipeNoteCard(title, direction) {
+  fireEvent(getNoteCard(title), 'swipeableWillOpen', direction);
+  await advanceTime();
+}
+
+/** Returns the texts that match `pattern`, from the top of the screen down. */
+export function getVisibleTexts(pattern) {
+  return screen.queryAllByText(pattern).map(getTextContent);
 }
