@@ -13,12 +13,12 @@ import type { ExportLabels } from './exportLabels';
 const FOOTER_RULE = '----------';
 const FOOTER_SIGNATURE = '※ Kazunote: ';
 const FOOTER_PATTERN = new RegExp(
-  `\n\n${FOOTER_RULE}\n(?:※ .*\n)?${FOOTER_SIGNATURE}.*(\n$)?`,
+  `\n *\n${FOOTER_RULE} *\n(?:※ .*\n)?${FOOTER_SIGNATURE}.*(\n$)?`,
   'g',
 );
 
 const RESULT_SEPARATOR = '\t= ';
-const RESULT_SUFFIX_PATTERN = /\t= (\?|-?[\d,.]+( \S+)?)?$/;
+const RESULT_SUFFIX_PATTERN = /\t= (\?|-?[\d,.]+( \S+)?)? *$/;
 
 function formatLine(line: LineResult, settings: CalculationSettings): string {
   const resultText = formatLineResult(line, settings);
