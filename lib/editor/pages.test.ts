@@ -32,9 +32,9 @@ it('grows the page under the caret while lines are typed', () => {
 
 it('starts the next page at the line after a page that shrank', () => {
   const editor = createEditor(buildNumberedLines(1800));
-  editor.getState().changeText('item 1');
+  editor.getState().changeText('milk 1');
   editor.getState().showPage('next');
-  expect(editor.getState().text).toMatch(/^item 501\n/);
+  expect(editor.getState().text).toMatch(/^milk 501\n/);
 });
 
 it('keeps every line of a 50,000-line paste', () => {

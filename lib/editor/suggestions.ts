@@ -1,6 +1,6 @@
 import { type Amount, COMPLETION_WORDS, type LineResult } from '@/lib/engine';
 
-export type NamedAmount = { name: string; amount: Amount };
+type NamedAmount = { name: string; amount: Amount };
 
 type Candidate = { text: string; kind: 'variable' | 'keyword' | 'unit'; amount?: Amount };
 
@@ -47,17 +47,19 @@ function listCompletions(candidates: Candidate[], context: string, prefix: strin
 }
 
 /**
- * Completes the word that ends `textBeforeCaret`. After an operator it lists `variables`, the
- * nearest first, because the keypad has no letters to start one with.
+ * Completes the word that ends `textBeforeCaret`. After an operator it lists `variables`,
+ * because the keypad has no letters to start one with.
  */
 export function listSuggestions(
   textBeforeCaret: string,
   variables: readonly NamedAmount[],
 ): Suggestion[] {
   const context = textBeforeCaret.slice(-CONTEXT_LENGTH);
-  const variableCandidates = variables
-    .map(({ name, amount }): Candidate => ({ text: name, kind: 'variable', amount }))
-    .reverse();
+  const variableCandidates = variables.map(({ name, amount }): Candidate => ({
+    text: name,
+    kind: 'variable',
+    amount,
+  }));
   if (ENDS_IN_OPERATOR.test(context)) return listCompletions(variableCandidates, context, '');
 
   const candidates = [...variableCandidates, ...COMPLETION_WORDS];

@@ -87,7 +87,7 @@ export const editor = {
   notFound: {
     note: 'ノートが見つかりません',
     template: 'テンプレートが見つかりません',
-    message: '削除されたか、リンクが正しくない可能性があります。',
+    message: '削除されたか、リンクが正しくないようです。',
     action: '前の画面に戻る',
   },
 };

@@ -1,4 +1,4 @@
-/** Returns the lines "item 1" to "item <lineCount>" as one text. */
+/** Returns the lines "milk 1" to "milk <lineCount>" as one text. */
 export function buildNumberedLines(lineCount: number) {
-  return Array.from({ length: lineCount }, (_, index) => `item ${index + 1}`).join('\n');
+  return Array.from({ length: lineCount }, (_, index) => `milk ${index + 1}`).join('\n');
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { RECALCULATION_DELAY_MS } from '@/lib/editor/recalculation';
 
@@ -22,6 +23,11 @@ export function getResultTexts() {
   return screen
     .getAllByTestId('line-row')
     .map((row) => getTextContent(within(row).queryByTestId('line-result') ?? ''));
+}
+
+export async function openLink(path) {
+  act(() => router.push(path));
+  await advanceTime();
 }
 
 export async function openBlankNote() {

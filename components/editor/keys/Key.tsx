@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { type ColorName, RADIUS, TRANSPARENT } from '@/constants/theme';
+import { applyOpacity, type ColorName, RADIUS, TRANSPARENT } from '@/constants/theme';
 import { defineStyles } from '@/context/PaletteContext';
 import { useHapticFeedback } from '@/context/useHapticFeedback';
 
@@ -94,7 +94,10 @@ const useStyles = defineStyles((palette) => ({
   toolbar: { borderRadius: RADIUS.md },
   keypad: { borderRadius: RADIUS.lg },
   digit: { backgroundColor: palette.card },
-  operator: { backgroundColor: palette.accentTint },
+  operator: {
+    borderColor: applyOpacity(palette.accent, 0.22),
+    backgroundColor: palette.accentTint,
+  },
   primary: { backgroundColor: palette.accent },
   bare: { borderColor: TRANSPARENT },
   alternativesMark: {
