@@ -72,3 +72,8 @@ export function sliceSource(
 ): string {
   return offsets ? source.slice(offsets[start], offsets[end]) : source.slice(start, end);
 }
+
+export function isUpperCaseAt(line: NormalizedLine, index: number): boolean {
+  const character = sliceSource(line, index, index + 1);
+  return character !== character.toLowerCase();
+}

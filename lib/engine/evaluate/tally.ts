@@ -14,7 +14,8 @@ export type Tally = readonly Group[];
 const EMPTY_SUM = new UnboundedDecimal(0);
 
 function getGroup(groups: Group[], { unit, currency, hasDecimals }: Value | Group): Group {
-  for (const group of groups) {
+  for (let index = 0; index < groups.length; index++) {
+    const group = groups[index];
     if (group.unit === unit && group.currency === currency && group.hasDecimals === hasDecimals)
       return group;
   }

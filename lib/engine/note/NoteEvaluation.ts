@@ -79,7 +79,7 @@ export class NoteEvaluation {
         lines[index] = previous.result.text;
         name = previous.statement.bindingKind === 'variable' ? previous.statement.name : null;
       } else {
-        lines[index] = detachSubstring(lines[index]);
+        if (previousRecords.length > 0) lines[index] = detachSubstring(lines[index]);
         name = findAssignedName(lines[index]);
       }
       if (name !== null) this.evaluator.bindings.set(name, FORWARD_BINDING);

@@ -84,6 +84,7 @@ function parsePrimary(cursor: TokenCursor): Expression {
 
 function parsePower(cursor: TokenCursor): Expression {
   const base = parsePrimary(cursor);
+  if (cursor.next?.position !== 'postfix' && cursor.next?.kind !== 'power') return base;
   const steps: Step[] = [];
   if (cursor.next?.kind === 'per') {
     const { unit, start, end } = cursor.takeToken();

@@ -1,39 +1,61 @@
-import { LineError, requireLineError } from '../errors';
+import { requireLineError } from '../errors';
 import { sliceSource } from '../normalize';
-import type { SumLabel } from '../select/extractSumLabel';
-import { markText, selectExpression } from '../select/selectExpression';
-import { getRunSpan } from '../select/selectRun';
+import { isPureArithmetic } from '../select/isPureArithmetic';
+import { markText } from '../select/markText';
+import { getRunSpan, selectRun } from '../select/selectRun';
 import {
-  type Assignment,
   findAssignment,
   findCommentStart,
   findContentStart,
   isHeading,
 } from '../tokenize/lineStructure';
-import type { LineContext, Token } from '../tokenize/token';
+import type { LineContext } from '../tokenize/token';
 import { tokenizeLine } from '../tokenize/tokenizeLine';
 import type { Span } from '../types';
 import { SUM_WORDS } from '../vocabulary/keywords';
+import { checkCounts } from './checkCounts';
 import { parseAction } from './parseAction';
-import { readLabel } from './readLabel';
-import type { Action, Statement } from './statement';
+import { EMPTY_LABEL, readLabel } from './readLabel';
+import type { Action, MarkedLine, Statement } from './statement';
 
 export type ParsedLine = {
   statement: Statement;
-  assignment: Assignment | null;
-  sumLabel: SumLabel | null;
-  /** The tokens that are calculated. */
-  run: Token[];
+  marked: MarkedLine;
   /** The line without its list marker and comment. */
   content: Span;
 };
 
-function findClosedRange(run: Token[], sumLabel: SumLabel | null): Statement['closes'] {
-  const kinds = sumLabel ? [sumLabel.kind] : run.map((token) => token.kind);
-  if (kinds.includes('total') || kinds.includes('grandTotal')) return 'section';
-  return kinds.length === 1 && kinds[0] === 'subtotal' ? 'subtotal' : null;
+function findClosedRange({ tokens, run, sumLabel }: MarkedLine): Statement['closes'] {
+  const kind = sumLabel?.kind ?? (run.length === 1 ? run[0].kind : null);
+  if (kind === 'subtotal') return 'subtotal';
+  if (sumLabel) return kind === 'average' ? null : 'section';
+  return tokens.some((token) => token.kind === 'total' || token.kind === 'grandTotal')
+    ? 'section'
+    : null;
 }
 
+function createStatement(
+  line: LineContext,
+  marked: MarkedLine,
+  action: Action | null,
+  content: Span,
+): Statement {
+  const { run, label, sumLabel, assignment } = marked;
+  const expressionSpan = run.length > 0 ? getRunSpan(run) : (sumLabel?.token ?? content);
+  const labelName = label.name === '' || SUM_WORDS.has(label.name) ? null : label.name;
+  const labelKind = label.isDashed ? 'dashedLabel' : 'label';
+  return {
+    action,
+    label: assignment ? sliceSource(line, assignment.start, assignment.end) : label.text,
+    expressionText: sliceSource(line, expressionSpan.start, expressionSpan.end).trim(),
+    expressionSpan,
+    name: assignment ? assignment.name : labelName,
+    bindingKind: assignment ? 'variable' : labelKind,
+    closes: findClosedRange(marked),
+  };
+}
+
+/** Runs the stages that need no values: tokenize, mark text, select the expression and parse it. */
 export function parseLine(line: LineContext): ParsedLine {
   const { text } = line;
   const content = {
@@ -42,34 +64,21 @@ export function parseLine(line: LineContext): ParsedLine {
   };
   const assignment = findAssignment(text, content.start);
   const tokens = tokenizeLine(line, assignment?.valueStart ?? content.start, content.end);
-  const isAssignment = assignment !== null;
-  const sumLabel = markText(line, tokens, isAssignment);
+  const marked: MarkedLine = { tokens, run: [], label: EMPTY_LABEL, sumLabel: null, assignment };
 
-  let run: Token[] = [];
-  let label = null;
   let action: Action | null;
   try {
-    if (assignment && tokens.length === 0) {
-      throw new LineError('missingOperand', [
-        { start: assignment.start, end: assignment.valueStart },
-      ]);
+    if (isPureArithmetic(tokens)) {
+      marked.run = tokens;
+    } else {
+      marked.sumLabel = markText(line, tokens, assignment !== null);
+      marked.run = selectRun(tokens);
+      marked.label = readLabel(line, tokens, marked.run);
+      checkCounts(marked.run);
     }
-    run = selectExpression(tokens);
-    label = readLabel(line, tokens, run);
-    action = parseAction({ tokens, run, labelName: label.name, sumLabel, isAssignment });
+    action = parseAction(marked);
   } catch (error) {
     action = { type: 'error', error: requireLineError(error) };
   }
-
-  const expressionSpan = run.length > 0 ? getRunSpan(run) : (sumLabel?.token ?? content);
-  const statement: Statement = {
-    action,
-    label: assignment ? sliceSource(line, assignment.start, assignment.end) : (label?.text ?? ''),
-    expressionText: sliceSource(line, expressionSpan.start, expressionSpan.end).trim(),
-    expressionSpan,
-    name: assignment?.name ?? (label?.name && !SUM_WORDS.has(label.name) ? label.name : null),
-    bindingKind: assignment ? 'variable' : label?.isDashed ? 'dashedLabel' : 'label',
-    closes: findClosedRange(run, sumLabel),
-  };
-  return { statement, assignment, sumLabel, run, content };
+  return { statement: createStatement(line, marked, action, content), marked, content };
 }

@@ -11,6 +11,8 @@ export type Label = {
   isDashed: boolean;
 };
 
+export const EMPTY_LABEL: Label = { text: '', name: '', isDashed: false };
+
 const SEPARATORS = new Set(['-', '*', ':', '=', '@', ',', '、', '.', '…', '→']);
 
 /** The label is the text before the run or, if there is none, the text after it. */

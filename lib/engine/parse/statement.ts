@@ -1,6 +1,20 @@
 import type { LineError } from '../errors';
+import type { SumLabel } from '../select/extractSumLabel';
+import type { Assignment } from '../tokenize/lineStructure';
+import type { Token } from '../tokenize/token';
 import type { Span } from '../types';
 import type { Expression } from './expression';
+import type { Label } from './readLabel';
+
+/** A line after its text has been marked and its expression selected. */
+export type MarkedLine = {
+  tokens: Token[];
+  /** The tokens that are calculated. */
+  run: Token[];
+  label: Label;
+  sumLabel: SumLabel | null;
+  assignment: Assignment | null;
+};
 
 /** What a line does once it is evaluated. */
 export type Action =
@@ -9,11 +23,11 @@ export type Action =
   | { type: 'assignment'; expression: Expression }
   /** Shows a result that no sum includes. */
   | { type: 'total'; expression: Expression }
-  /** A total with an amount typed after it. A tentative one is a total only if they are equal. */
+  /** A total with an amount typed after it. `fallback` replaces it when the two differ. */
   | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
   /** Restates the total directly below one, and is a value elsewhere: 現金 5,000円. */
   | { type: 'payment'; expression: Expression }
-  /** Is text unless a value line is above it: 消費税, Food total. */
+  /** Runs `action` if a value line is above it: 消費税 is a heading at the top of a note. */
   | { type: 'afterValues'; action: Action; otherwise: Action | null }
   | { type: 'error'; error: LineError };
 

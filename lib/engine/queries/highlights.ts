@@ -19,8 +19,9 @@ function getTokenRole(line: LineContext, token: Token): HighlightRole | null {
 
 function listHighlights(
   line: LineContext,
-  { statement, assignment, sumLabel, run, content }: ParsedLine,
+  { statement, marked, content }: ParsedLine,
 ): Highlight[] {
+  const { assignment, sumLabel, run } = marked;
   const highlights: Highlight[] = [];
   if (assignment) {
     highlights.push({ ...assignment, role: 'variable' });

@@ -1,5 +1,5 @@
 import { isSumKind, setKind, type SumKind, type Token } from '../tokenize/token';
-import { DETERMINERS } from '../vocabulary/labels';
+import { DETERMINERS } from '../vocabulary/contextWords';
 import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 
 export type SumLabel = { kind: SumKind; token: Token };

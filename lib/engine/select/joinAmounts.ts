@@ -23,27 +23,26 @@ function joinQuantities([first, ...rest]: Token[]): Join | null {
 }
 
 /** 2〜3個, 10-15 min, 大さじ1〜2. */
-function joinRange([low, mark, high]: Token[]): Join | null {
+function joinRange([low, mark, high, next]: Token[]): Join | null {
   if (!low.value || !high?.value || !low.value.amount.lessThan(high.value.amount)) {
     const isMeasureRange = isQuantity(low) && mark?.text === '~' && isInteger(high, 1);
     return isMeasureRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
   }
   const isHyphen = mark.text === '-' && areTouching(low, mark) && areTouching(mark, high);
   const isRange = mark.text === '~' || (isHyphen && isPrice(low));
-  const hasSuffix = high.kind === 'count' || isQuantity(high);
+  const hasSuffix =
+    high.kind === 'count' || isQuantity(high) || (isInteger(high, 2) && next?.kind === 'word');
   return isRange && hasSuffix ? { kind: 'literal', value: null, tokenCount: 3 } : null;
 }
 
 /** 100円単位で切り上げ, 切り上げ 100円単位, round up to the nearest 5. */
 function joinRoundingStep(tokens: Token[]): Join | null {
+  if (tokens[1].kind !== 'step' && tokens[2]?.kind !== 'step') return null;
   const tokenCount = tokens[2]?.kind === 'word' ? 4 : 3;
   const phrase = tokens.slice(0, tokenCount);
   const rounding = [phrase[0], phrase[tokenCount - 1]].find(isRounding);
   const step = phrase.find(isPrice);
-  const hasStepWord = phrase.some((token) => token.kind === 'step');
-  return rounding && step && hasStepWord
-    ? { kind: rounding.kind, value: step.value, tokenCount }
-    : null;
+  return rounding && step ? { kind: rounding.kind, value: step.value, tokenCount } : null;
 }
 
 const MAX_JOINED_TOKEN_COUNT = 4;
@@ -51,7 +50,7 @@ const MAX_JOINED_TOKEN_COUNT = 4;
 /** Replaces each sequence of tokens that spells one amount or one phrase with a single token. */
 export function joinAmounts(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length - 1; index++) {
-    if (tokens[index].position === 'text') continue;
+    if (!tokens[index].value && !isRounding(tokens[index])) continue;
     const upcoming = tokens.slice(index, index + MAX_JOINED_TOKEN_COUNT);
     const join = joinQuantities(upcoming) ?? joinRange(upcoming) ?? joinRoundingStep(upcoming);
     if (!join) continue;

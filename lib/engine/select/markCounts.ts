@@ -1,28 +1,64 @@
 import { setKind, type Token } from '../tokenize/token';
-import { QUALIFIER_WORDS, UNCOUNTED_WORDS } from '../vocabulary/labels';
-import { findArithmeticNeighbor, isInteger, isPrice, type Neighbor } from './tokenQueries';
+import { PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
+import { hasDiscountWord } from '../vocabulary/labels';
+import {
+  areTouching,
+  findArithmeticNeighbor,
+  isInteger,
+  isPercent,
+  isPrice,
+  isQuantity,
+  type Neighbor,
+} from './tokenQueries';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const LEADING_ZERO = /^0\d/;
-const PLURAL_NOUN = /^[a-z-]+[^s'u]s$/;
+const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
 function countsNoun(tokens: Token[], index: number): boolean {
   for (const word of tokens.slice(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH)) {
-    if (word.kind !== 'word' || word.text === 'in' || QUALIFIER_WORDS.has(word.text)) return false;
+    if (word.kind !== 'word' || PREPOSITIONS.has(word.text)) return false;
     if (tokens[index].text === '1') return true;
     if (PLURAL_NOUN.test(word.text) && !UNCOUNTED_WORDS.has(word.text)) return true;
   }
   return false;
 }
 
-/** Marks integers that are amounts only inside arithmetic: counts of a noun, and codes like 0042. */
+/** A size inside a Japanese sentence: 和室6畳→洋室, 30分の休憩. */
+function isEmbeddedQuantity(tokens: Token[], index: number): boolean {
+  const [quantity, next, afterNext] = tokens.slice(index, index + 3);
+  if (!isQuantity(quantity) || !areTouching(quantity, next)) return false;
+  const joinsWord =
+    (next.text === '→' || next.text === 'の') &&
+    afterNext?.kind === 'word' &&
+    areTouching(next, afterNext);
+  return joinsWord || (next.kind === 'word' && /^\d/.test(next.text));
+}
+
+/** A percentage that describes the words after it: "10% deposit due on signing". */
+function isDescriptivePercent(tokens: Token[], index: number): boolean {
+  const next = tokens[index + 1];
+  return (
+    isPercent(tokens[index]) &&
+    next?.kind === 'word' &&
+    /^[a-z]/.test(next.text) &&
+    !hasDiscountWord(next.text) &&
+    (index === 0 || tokens[index - 1].position === 'text')
+  );
+}
+
+function isCount(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  if (!isInteger(token))
+    return isEmbeddedQuantity(tokens, index) || isDescriptivePercent(tokens, index);
+  return LEADING_ZERO.test(token.text) || (isInteger(token, 2) && countsNoun(tokens, index));
+}
+
+/** Marks numbers that are amounts only inside arithmetic, such as counts of a noun and 0042. */
 export function markCounts(tokens: Token[]): void {
   tokens.forEach((token, index) => {
-    if (!isInteger(token)) return;
-    if (LEADING_ZERO.test(token.text) || (isInteger(token, 2) && countsNoun(tokens, index))) {
-      setKind(token, 'count');
-    }
+    if (token.kind === 'amount' && isCount(tokens, index)) setKind(token, 'count');
   });
 }
 

@@ -5,6 +5,7 @@ import {
   endsOperand,
   findArithmeticNeighbor,
   isAmount,
+  isEnglishWord,
   isInteger,
   isMoney,
   isPercent,
@@ -42,6 +43,8 @@ function classifyAfterWord(line: LineContext, tokens: Token[], index: number): T
     return token.kind === 'minus' ? 'negative' : 'positive';
   }
   if (token.kind === 'minus' && isDiscount) return 'negative';
+  // Disney+ 990
+  if (areTouching(word, token) && token.text !== '−') return 'punctuation';
   if (token.text !== '-' || !isMoney(next)) return token.kind;
   const isWholeLabel = tokens[index - 2]?.kind !== 'word' || !/[a-z]/.test(word.text);
   if (bindingKind === 'label' && isWholeLabel) token.errorCause = 'ambiguousDash';
@@ -51,7 +54,19 @@ function classifyAfterWord(line: LineContext, tokens: Token[], index: number): T
 /** After a size or a count, a dash before the price is not a subtraction: 牛乳 1L - 228円. */
 function classifyAfterNumber(tokens: Token[], index: number): TokenKind {
   const [number, token, next] = tokens.slice(index - 1);
-  if (token.kind !== 'minus' || areTouching(number, token)) return token.kind;
+  // "365+ glasses" is a name.
+  const isNameSuffix = isInteger(number) && areTouching(number, token) && !areTouching(token, next);
+  if (
+    isNameSuffix &&
+    next?.kind === 'word' &&
+    isEnglishWord(next) &&
+    tokens.slice(index).some(isAmount)
+  ) {
+    setKind(number, 'literal');
+    return 'punctuation';
+  }
+  if (token.kind === 'plus' || (token.kind === 'minus' && areTouching(number, token)))
+    return token.kind;
   if (findArithmeticNeighbor(tokens, index - 1, -1)?.position === 'infix') {
     const isReceiptDiscount =
       tokens[index - 2].kind === 'discount' && !tokens.slice(0, index).some(isPrice);
@@ -68,10 +83,12 @@ function classifyAfterNumber(tokens: Token[], index: number): TokenKind {
   }
   if (token.text !== '-' || !isMoney(findArithmeticNeighbor(tokens, index, 1))) return token.kind;
   if (isDetail || isQuantity(number)) return 'punctuation';
-  // "Pixel 9 - $799" may be a price or a subtraction.
+  // Whoever subtracts dollars marks both amounts, so the 574 of "Trainers 574 - $70" is a label.
+  const isLabelled = isInteger(number) && tokens[index - 2]?.kind === 'word';
+  if (isLabelled && isMoney(next) && next.value?.currency !== '¥') return 'punctuation';
+  // 円 may follow only the last term of a subtraction, so "サイズ 9 - 799円" has two readings.
   const isSmaller = next.value && number.value?.amount.lessThan(next.value.amount);
-  if (isInteger(number, 2) && isSmaller && isWordLike(tokens[index - 2]))
-    token.errorCause = 'ambiguousDash';
+  if (isLabelled && isSmaller && isInteger(number, 2)) token.errorCause = 'ambiguousDash';
   return token.kind;
 }
 
@@ -93,6 +110,8 @@ function classifyDash(line: LineContext, tokens: Token[], index: number): TokenK
 export function markDashes(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
     if (token.kind === 'negative' && !isAmount(tokens[index + 1])) setKind(token, 'punctuation');
+    else if (token.kind === 'negative' && tokens[index - 1]?.value)
+      setKind(token, classifyAfterNumber(tokens, index));
     else if (index === 0 && isListMarker(tokens)) setKind(token, 'punctuation');
     else if (index > 0 && (token.kind === 'minus' || token.kind === 'plus')) {
       setKind(token, classifyDash(line, tokens, index));

@@ -1,10 +1,11 @@
 import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { WEEKDAYS } from '../vocabulary/labels';
-import { isInteger, isWordLike } from './tokenQueries';
+import { isDateWord, WEEKDAYS } from '../vocabulary/contextWords';
+import { isInteger, isMoney, isWordLike } from './tokenQueries';
 
 export const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);
+const USUAL_DIVISOR = /^(?:[1-9]|1[026])(?!\d)/;
 /** A month, a slash and a day. */
 const DATE_TOKEN_COUNT = 3;
 
@@ -25,14 +26,36 @@ function isTitle(line: LineContext, tokens: Token[], start: number, end: number)
   return otherTokens.some(isWordLike) && otherTokens.every(isLabelToken);
 }
 
+/** After a label, 1/2 is a division unless its words or its day show a date: 納期 2/4, 現調 2/18. */
+function isLabelledDate(tokens: Token[], start: number, end: number): boolean {
+  const word = tokens[tokens[start - 1].kind === 'punctuation' ? start - 2 : start - 1];
+  const next = tokens[end];
+  const isCalculated =
+    next?.kind === 'equals' ||
+    (next?.position === 'infix' &&
+      next.kind !== 'at' &&
+      tokens[end + 1]?.position !== 'text' &&
+      !(next.text === '-' && isMoney(tokens[end + 1])));
+  if (word?.position !== 'text' || isCalculated) return false;
+  const day = tokens[end - 1];
+  return (
+    isDateWord(word.text) ||
+    isDateWord(next?.text ?? '') ||
+    next?.kind === 'literal' ||
+    next?.text === '~' ||
+    !USUAL_DIVISOR.test(day.text)
+  );
+}
+
 function isDate(line: LineContext, tokens: Token[], start: number, end: number): boolean {
   const next = tokens[end];
   const weekdays = [tokens[start - 1], next?.kind === 'open' ? tokens[end + 1] : next];
   if (weekdays.some((token) => token && WEEKDAYS.has(token.text))) return true;
-  if (start > 0) return isTitle(line, tokens, start, end);
+  if (start > 0) return isTitle(line, tokens, start, end) || isLabelledDate(tokens, start, end);
 
   const label = next?.text === '-' || next?.kind === 'of' ? tokens[end + 1] : next;
   const startsLabel = label?.position === 'text' && label.kind !== 'equals';
+  if (next?.text === '-' && isMoney(label)) return true;
   return startsLabel || isWordLike(next) || tokens[end - 1].kind !== 'amount';
 }
 

@@ -1,38 +1,57 @@
-import { setKind, type Token } from '../tokenize/token';
-import { IDENTIFIER_ENDINGS, IDENTIFIER_WORDS, ORDINAL_WORDS } from '../vocabulary/labels';
-import { areTouching, isInteger } from './tokenQueries';
+import { isUpperCaseAt } from '../normalize';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
+import {
+  ADDRESS_WORD,
+  CODE_WORDS,
+  IDENTIFIER_ENDINGS,
+  IDENTIFIER_WORDS,
+  OPENING_HOURS_WORDS,
+  ORDINAL_WORDS,
+  YEAR_LEADING_WORDS,
+} from '../vocabulary/contextWords';
+import { areTouching, isCalculated, isInteger, isQuantity, type Neighbor } from './tokenQueries';
 
-function isOrdinalNumber(tokens: Token[], index: number): boolean {
-  const word = tokens[index - 1];
-  const next = tokens[index + 1];
-  const isOperand = next?.position === 'infix' && next.text !== '-';
-  return (
-    word?.kind === 'word' &&
-    ORDINAL_WORDS.has(word.text) &&
-    isInteger(tokens[index], 2) &&
-    !isOperand
-  );
-}
+const MIN_CODE_LENGTH = 7;
+const YEAR = /^(?:19|20)\d\d$/;
+const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;
 
-function followsIdentifierWord(tokens: Token[], index: number): boolean {
-  const word = tokens[tokens[index - 1]?.kind === 'punctuation' ? index - 2 : index - 1];
-  if (word?.kind !== 'word') return false;
+/** 注文番号 1234, Invoice 2027-14, 中央区1-12-8, TX 78701. */
+function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): boolean {
+  const isHyphenated = next?.kind === 'minus' && areTouching(number, next);
+  if (CODE_WORDS.has(word.text))
+    return isHyphenated || line.isFirstLine || number.text.length >= MIN_CODE_LENGTH;
+  const isZipCode =
+    CITY_STATE_AND_ZIP_CODE.test(line.text.slice(Math.max(0, word.start - 3), number.end)) &&
+    isUpperCaseAt(line, word.start + 1);
   return (
+    isZipCode ||
     IDENTIFIER_WORDS.has(word.text) ||
-    IDENTIFIER_ENDINGS.some((ending) => word.text.endsWith(ending))
+    IDENTIFIER_ENDINGS.some((ending) => line.text.endsWith(ending, word.end)) ||
+    (isHyphenated && isInteger(number, 2) && ADDRESS_WORD.test(word.text))
   );
 }
 
-/** Marks numbers that the word before them makes identifiers: Day 2, 注文番号 250-1234. */
-export function markIdentifiers(tokens: Token[]): void {
+function isIdentifier(line: LineContext, tokens: Token[], index: number): boolean {
+  const number = tokens[index];
+  const separator = tokens[index - 1]?.kind === 'punctuation' ? tokens[index - 1].text : '';
+  const word = tokens[separator ? index - 2 : index - 1];
+  if (word?.kind !== 'word') return false;
+  if (isQuantity(number)) return OPENING_HOURS_WORDS.has(word.text);
+  if (!isInteger(number)) return false;
+  if (isCode(line, word, number, tokens[index + 1])) return true;
+  if (separator === ':' || isCalculated(tokens, index)) return false;
+  return (
+    (ORDINAL_WORDS.has(word.text) && isInteger(number, 2)) ||
+    (YEAR_LEADING_WORDS.has(word.text) && YEAR.test(number.text))
+  );
+}
+
+/** Marks numbers that the word before them makes text. */
+export function markIdentifiers(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
-    if (
-      !isInteger(token) ||
-      !(isOrdinalNumber(tokens, index) || followsIdentifierWord(tokens, index))
-    )
-      return;
+    if (token.kind !== 'amount' || !isIdentifier(line, tokens, index)) return;
     setKind(token, 'literal');
-    for (let end = index + 1; tokens[end]?.text === '-' && isInteger(tokens[end + 1]); end += 2) {
+    for (let end = index + 1; tokens[end]?.kind === 'minus' && tokens[end + 1]?.value; end += 2) {
       if (!areTouching(tokens[end - 1], tokens[end])) break;
       setKind(tokens[end], 'literal');
       setKind(tokens[end + 1], 'literal');

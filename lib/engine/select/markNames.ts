@@ -1,3 +1,4 @@
+import { isDigit } from '../tokenize/characters';
 import { createToken, isSumKind, type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areTouching,
@@ -5,6 +6,7 @@ import {
   findArithmeticNeighbor,
   isAdjustment,
   isMoney,
+  isPrice,
   isSign,
   isWordLike,
   joinTokenTexts,
@@ -59,10 +61,17 @@ function findOperand(
   const lastWord = tokens[words.end - 1];
   const after = findArithmeticNeighbor(tokens, words.end - 1, 1);
   const precedesPhrase = after?.position === 'postfix' || isAdjustment(tokens[words.end + 1]);
-  // 単価(1+r) must fail like 2(3+4), so the name stays an operand.
-  const isJuxtaposed = lastWord.kind === 'name' && after?.kind === 'open';
+  // 単価(1+r) and 2a must fail like 2(3+4), so the name stays an operand.
+  const followsNumber =
+    isPrice(before) && !isMoney(before) && (tokens.length === 2 || areTouching(before, lastWord));
+  const isJuxtaposed = lastWord.kind === 'name' && (after?.kind === 'open' || followsNumber);
   if (isJuxtaposed) return { start: words.end - 1, end: words.end };
-  if ((startsOperand(after) || isSign(after)) && !isWordLike(after) && !precedesPhrase) return null;
+  const isLabel = (startsOperand(after) || isSign(after)) && !isWordLike(after) && !precedesPhrase;
+  // The 3set of "80枚×3set 398円" is the factor, not the label of the price.
+  const isFactor =
+    (before?.kind === 'times' || before?.kind === 'divide') &&
+    isDigit(line.text, tokens[words.start].start);
+  if (isLabel && !isFactor) return null;
 
   if (before?.position === 'infix' || before?.position === 'prefix') {
     return findRightOperand(line, tokens, words);

@@ -39,6 +39,14 @@ function isWordOperator(line: LineContext, tokens: Token[], index: number): bool
 
 function markWordOperator(line: LineContext, tokens: Token[], index: number): void {
   const token = tokens[index];
+  const next = tokens[index + 1];
+  const isNegativeFactor =
+    next?.kind === 'minus' && !areTouching(token, next) && areTouching(next, tokens[index + 2]);
+  // In 2x + 1 the x is an unknown name.
+  if (token.text === 'x' && next?.position === 'infix' && !isNegativeFactor) {
+    setKind(token, 'name');
+    return;
+  }
   if (isWordOperator(line, tokens, index)) return;
   // 2x Latte and Latte x2 are counts.
   const count = [tokens[index - 1], tokens[index + 1]].find((neighbor) => isInteger(neighbor, 2));

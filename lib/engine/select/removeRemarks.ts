@@ -1,4 +1,5 @@
 import type { LineContext, Token } from '../tokenize/token';
+import { SYMBOLS } from '../vocabulary/keywords';
 import { isRestatementLabel } from '../vocabulary/labels';
 import { MONTH_AND_DAY } from './markDates';
 import {
@@ -23,7 +24,7 @@ function findCloseIndex(tokens: Token[], openIndex: number): number {
 }
 
 function isOperator(token: Token | undefined): boolean {
-  return token?.position === 'infix' && !['of', 'at', 'discount'].includes(token.kind);
+  return token?.position === 'infix' && (SYMBOLS.has(token.text) || token.text === 'x');
 }
 
 /** (+税), (切り捨て) and a receipt's (内消費税 360円) mean the same without their parentheses. */

@@ -1,11 +1,12 @@
 import { LineError } from '../errors';
 import type { Token } from '../tokenize/token';
 import type { Span } from '../types';
-import { QUALIFIER_WORDS } from '../vocabulary/labels';
+import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 import { MONTH_AND_DAY } from './markDates';
-import type { Run } from './splitRuns';
+import { type Run, splitRuns } from './splitRuns';
 import {
   areTouching,
+  isEnglishWord,
   isInteger,
   isMoney,
   isPercent,
@@ -17,6 +18,7 @@ import {
 const RANK = { detail: 0, quantity: 1, plain: 2, money: 3 };
 
 const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
+const NUMBER_SEPARATORS = new Set(',、.。');
 const PRICE_WITH_CENTS = /\.\d\d$/;
 const MIN_PRODUCT_CODE_LENGTH = 8;
 
@@ -28,17 +30,27 @@ function hasWordBefore(run: Run): boolean {
   return run.textBefore.some((token) => token.kind === 'word');
 }
 
+function isLabelPercent(run: Run, nextRun: Run): boolean {
+  return run.tokens.every(isPercent) && (hasWordBefore(run) || hasWordBefore(nextRun));
+}
+
+/** On a receipt, integers before a price with cents are a count or a code: 2 Latte 9.00. */
+function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
+  const hasOnlyIntegers = run.tokens.every((token) => isInteger(token) || token.text === '/');
+  const isOwnItem = hasWordBefore(run) && hasWordBefore(nextRun);
+  return hasOnlyIntegers && !isOwnItem && PRICE_WITH_CENTS.test(nextRun.tokens[0].text);
+}
+
 /** A run that describes the item when the line has another: a date, a code, 2% milk, 2人+1人. */
-function isDetail({ tokens, textBefore }: Run, nextRun: Run | undefined): boolean {
-  const [first] = tokens;
-  if (tokens.length === 3 && MONTH_AND_DAY.test(joinTokenTexts(tokens))) return true;
-  if (tokens.length > 1)
-    return tokens.every((token) => token.position !== 'operand' || token.kind === 'count');
-  if (isInteger(first) && first.text.length >= MIN_PRODUCT_CODE_LENGTH) return true;
-  if (!nextRun) return false;
-  // A receipt puts the item count first: 2 Latte 9.00.
-  const isItemCount = isInteger(first) && textBefore.length === 0 && hasWordBefore(nextRun);
-  return isPercent(first) || (isItemCount && PRICE_WITH_CENTS.test(nextRun.tokens[0].text));
+function isDetail(run: Run, nextRun: Run | undefined): boolean {
+  const { tokens } = run;
+  const operands = tokens.filter((token) => token.position === 'operand');
+  return (
+    (tokens.length === 3 && MONTH_AND_DAY.test(joinTokenTexts(tokens))) ||
+    operands.every((token) => token.kind === 'count') ||
+    tokens.every((token) => isInteger(token) && token.text.length >= MIN_PRODUCT_CODE_LENGTH) ||
+    (nextRun !== undefined && (isLabelPercent(run, nextRun) || precedesReceiptPrice(run, nextRun)))
+  );
 }
 
 function rankRun(run: Run, index: number, runs: Run[]): number {
@@ -47,11 +59,32 @@ function rankRun(run: Run, index: number, runs: Run[]): number {
   return isDetail(run, runs[index + 1]) ? RANK.detail : RANK.plain;
 }
 
+/** A yen price is an integer of two digits or more, so the 0.38 of ゲルペン0.38 is not one. */
+function couldBePrice({ tokens }: Run, selected: Run): boolean {
+  if (tokens.length > 1) return tokens.some(isPrice) && tokens.every((token) => token.text !== '/');
+  const amount = tokens[0].value?.amount;
+  const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
+  return (
+    isPercent(tokens[0]) ||
+    (amount !== undefined && (!isYen || (amount.isInteger() && amount.gte(10))))
+  );
+}
+
 /** Whether `run` is an item of its own, like パン 150 beside 牛乳 200円. */
-function isLabelledAmount(run: Run): boolean {
-  const lastWord = run.textBefore[run.textBefore.length - 1];
-  const hasAmount = run.tokens.some(isPrice) || run.tokens.every(isPercent);
-  return hasAmount && hasWordBefore(run) && !QUALIFIER_WORDS.has(lastWord.text);
+function isSecondItem(run: Run, nextRun: Run | undefined, selected: Run): boolean {
+  if (!hasWordBefore(run) || !hasWordBefore(selected) || !couldBePrice(run, selected)) return false;
+  const wordBefore = run.textBefore[run.textBefore.length - 1];
+  if (QUALIFIER_WORDS.has(wordBefore.text)) return false;
+  if (!nextRun || !isEnglishWord(wordBefore) || !run.tokens.every((token) => isInteger(token)))
+    return true;
+  // English names hold integers: "sheets 400 thread count $45". A second item has a one-word label.
+  const label = nextRun.textBefore.filter((token) => token.text !== ',' && token.text !== 'and');
+  return (
+    isInteger(run.tokens[0], 4) &&
+    label.length === 1 &&
+    !PREPOSITIONS.has(label[0].text) &&
+    !label[0].text.endsWith('ed')
+  );
 }
 
 /** Rejects neighbours that read as one number or one product, whatever their rank. */
@@ -69,13 +102,17 @@ function checkNeighbors(left: Run, right: Run): void {
   ) {
     throw new LineError('mixedFraction', spans, { fix: { ...gap, replacement: ' and ' } });
   }
-  const isBracketed = last.kind === 'close' || first.position === 'prefix' || first.kind === 'name';
+  const isBracketed =
+    last.kind === 'close' ||
+    first.position === 'prefix' ||
+    (first.kind === 'name' && isInteger(last));
   if (separator === '' && isBracketed) {
     throw new LineError('missingOperator', spans, { fix: { ...gap, replacement: ' × ' } });
   }
   const isSplitNumber =
     areTouching(last, first) ||
-    [',', '、', '~', '.', '。'].includes(separator) ||
+    separator === '~' ||
+    (NUMBER_SEPARATORS.has(separator) && /^\d/.test(first.text)) ||
     /^0\d/.test(first.text);
   if (
     isSplitNumber &&
@@ -87,19 +124,20 @@ function checkNeighbors(left: Run, right: Run): void {
 }
 
 /** Returns the run with a currency mark, else the plain number, else the quantity. */
-export function selectRun(runs: Run[]): Run {
-  if (runs.length === 1) return runs[0];
+export function selectRun(tokens: Token[]): Token[] {
+  const runs = splitRuns(tokens);
+  if (runs.length <= 1) return runs[0]?.tokens ?? [];
   runs.slice(1).forEach((run, index) => checkNeighbors(runs[index], run));
 
   const ranks = runs.map(rankRun);
   const bestRank = Math.max(...ranks);
   const selected = runs[ranks.indexOf(bestRank)];
-  const rivals = runs.filter((run, index) => {
-    const isSecondItem =
-      ranks[index] === RANK.plain && isLabelledAmount(run) && hasWordBefore(selected);
-    return ranks[index] === bestRank || isSecondItem;
-  });
-  if (rivals.length === 1) return selected;
+  const rivals = runs.filter(
+    (run, index) =>
+      ranks[index] === bestRank ||
+      (ranks[index] === RANK.plain && isSecondItem(run, runs[index + 1], selected)),
+  );
+  if (rivals.length === 1) return selected.tokens;
   throw new LineError(
     'multipleAmounts',
     rivals.slice(0, 2).map((run) => getRunSpan(run.tokens)),

@@ -30,7 +30,10 @@ export function splitRuns(tokens: Token[]): Run[] {
       textBefore.push(token);
       return;
     }
-    const meetsOperand = depth <= 0 && endsOperand(previous) && startsOperand(token);
+    const meetsOperand =
+      depth <= 0 &&
+      endsOperand(previous) &&
+      (startsOperand(token) || tokens[index - 1].kind === 'equals');
     if (!previous || (meetsOperand && !continuesRun(tokens, index)))
       runs.push({ tokens: [], textBefore });
     runs[runs.length - 1].tokens.push(token);
@@ -39,5 +42,8 @@ export function splitRuns(tokens: Token[]): Run[] {
     textBefore = [];
     previous = token;
   });
-  return runs;
+  // Operators without any operand are decoration. +税 alone applies to the section.
+  return runs.filter((run) =>
+    run.tokens.some((token) => token.position === 'operand' || token.kind === 'taxAdd'),
+  );
 }

@@ -18,7 +18,7 @@ const COMMENT = /※|(?<!:)\/\//;
 export type Assignment = Span & { name: string; valueStart: number };
 
 export function isHeading(text: string): boolean {
-  return HEADING.test(text);
+  return text.includes('#') && HEADING.test(text);
 }
 
 export function findContentStart(text: string): number {
@@ -26,13 +26,13 @@ export function findContentStart(text: string): number {
 }
 
 export function findCommentStart(text: string): number {
-  const index = text.search(COMMENT);
+  const index = text.includes('※') || text.includes('//') ? text.search(COMMENT) : -1;
   return index < 0 ? text.length : index;
 }
 
 /** Reads "name =" at `contentStart`. The span is the name's. */
 export function findAssignment(text: string, contentStart: number): Assignment | null {
-  const match = matchPattern(ASSIGNMENT, text, contentStart);
+  const match = text.includes('=') && matchPattern(ASSIGNMENT, text, contentStart);
   if (!match) return null;
   const name = match[2];
   const valueStart = contentStart + match[0].length;

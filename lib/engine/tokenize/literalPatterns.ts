@@ -8,6 +8,7 @@ const MONTH_NAME =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?';
 const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)?`;
+const STREET_TYPE = 'st|street|ave|avenue|rd|road|blvd|lane|ln|drive|dr|grove|terrace|crescent|hwy';
 const HYPHEN = '[-−]';
 const RANGE_MARK = ' ?[-−~] ?';
 export const MERIDIEM = '[ap]\\.?m\\.?(?![a-z])';
@@ -28,10 +29,15 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   clockHour: `\\d{1,2} ?${MERIDIEM}`,
   japaneseClockTime: '\\d{1,2}時(?!間)(?:\\d{1,2}分|半)?',
   domesticPhone: `0\\d{1,4}${HYPHEN}\\d{1,4}${HYPHEN}\\d{3,4}(?!\\d)`,
+  spacedPhone: '0\\d{1,4} (?:\\d{6}|\\d{3,4} \\d{3,4})(?![\\d.,])',
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
-  postalCode: `\\d{3}${HYPHEN}0\\d{3}(?!\\d)`,
+  zeroPaddedCode: `\\d{1,8}${HYPHEN}0\\d[-\\d]*`,
+  ratio: '\\d{1,2}(?::\\d{1,2})+(?![\\d.,])',
+  nominalSize:
+    '\\d{1,2}(?:x\\d{1,2}){1,2}(?="?[ -](?!x\\b|each|plus|minus|times)[a-z]| - [$€£])(?:[ -]in(?:ch)?\\b)?',
+  idiom: '(?:24/7|50/50)(?= [a-z])|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
-  streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:[a-z]+ ){1,2}(?:st|street|ave|avenue|rd|road|blvd)\\b`,
+  streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:[a-z]+ ){1,2}(?:${STREET_TYPE})\\b`,
 });
 
 export const LITERAL_AT_LETTER = compileAlternatives({
@@ -46,8 +52,9 @@ export const LITERAL_AT_LETTER = compileAlternatives({
 });
 
 export const LITERAL_AT_SYMBOL = compileAlternatives({
-  rule: '[-−]{3,}|={2,}|\\*{2,}\\d*|\\+{3,}',
-  numberSign: '[#№][^ )]+',
+  maskedNumber: '\\*{4}[-* ]{0,16}\\d{4}(?![\\d.,円])',
+  rule: '[-−]{3,}|={2,}|\\*{2,}|\\+{3,}',
+  numberSign: '[#№](?: (?=\\d))?[^ )]+',
   postalCode: '〒 ?[-−\\d]+',
   internationalPhone: '\\+\\d{1,3}[- ]\\(?\\d{1,4}\\)?[- ]\\d{3,4}[- ]\\d{4}(?!\\d)',
   areaCodePhone: '\\(\\d{2,4}\\) ?\\d{3,4}-\\d{4}(?!\\d)',

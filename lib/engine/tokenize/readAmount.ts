@@ -1,3 +1,4 @@
+import { parseDecimal } from '../values/decimal';
 import { createValue, type Value } from '../values/value';
 import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
 import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
@@ -15,6 +16,7 @@ import { type Numeral, readNumeral } from './readNumeral';
 import { readSuffix, setUnit } from './readSuffix';
 import { createToken, type LineContext, type Token } from './token';
 
+const BARE_NUMBER = /\d+(?:\.\d+)?(?=$| ?[+*×÷^)]| [-−/] )/y;
 /** Receipts close an amount with a dash: ¥1,200-. */
 const CLOSING_DASH = /\.?-(?= *(?:$|\())/y;
 /** In "カップ 300" the word is a label and the number a price. */
@@ -39,7 +41,7 @@ function readScale(text: string, value: Value, index: number): number {
 
 function completeAmount(line: LineContext, start: number, numeral: Numeral, value: Value): Token {
   const { text } = line;
-  value.hasDecimals = text.slice(start, numeral.end).includes('.');
+  value.hasDecimals = text.lastIndexOf('.', numeral.end - 1) >= start;
   const numberEnd = readScale(text, value, numeral.end);
   const suffix = readSuffix(line, value, numberEnd);
   const isCount = suffix?.kind === 'counter' || suffix?.kind === 'priceNoun';
@@ -47,6 +49,16 @@ function completeAmount(line: LineContext, start: number, numeral: Numeral, valu
   token.value = value;
   token.errorCause = numeral.errorCause;
   return value.currency ? token : readAttachedWord(line, token, numberEnd);
+}
+
+/** Reads the commonest number without trying the other forms: one that an operator or the line's end follows. */
+export function readBareNumber(text: string, start: number): Token | null {
+  const end = skipPattern(BARE_NUMBER, text, start);
+  if (end === start) return null;
+  const token = createToken('amount', text, start, end);
+  token.value = createValue(parseDecimal(token.text));
+  token.value.hasDecimals = token.text.includes('.');
+  return token;
 }
 
 /** Reads a number with its suffix. The result is a word when the number is part of one. */

@@ -1,5 +1,5 @@
 import type { ErrorCause } from '../errors';
-import { type Decimal, ExactDecimal, ONE, ZERO } from '../values/decimal';
+import { type Decimal, ExactDecimal, ONE, parseDecimal, ZERO } from '../values/decimal';
 import { KANJI_DIGITS, KANJI_MULTIPLIERS } from '../vocabulary/numerals';
 import { skipPattern } from './characters';
 
@@ -16,6 +16,7 @@ const NUMERAL = new RegExp(
 );
 export const KANJI_NUMERAL = new RegExp(`(?:${KANJI_DIGIT}|${MULTIPLIER})+`, 'y');
 
+const EVERY_KANJI_DIGIT = new RegExp(KANJI_DIGIT, 'g');
 const UNGROUPED_NUMBER = /^\d*(?:\.\d+)?$/;
 const DECIMAL_COMMA = /,\d{1,2}(?![\d,])|\.\d+,/;
 const MULTIPLIER_PATTERNS = KANJI_MULTIPLIERS.map(({ characters, exponent }) => ({
@@ -25,14 +26,14 @@ const MULTIPLIER_PATTERNS = KANJI_MULTIPLIERS.map(({ characters, exponent }) => 
 }));
 
 function toArabicDigits(text: string): string {
-  return text.replace(new RegExp(KANJI_DIGIT, 'g'), (character) =>
+  return text.replace(EVERY_KANJI_DIGIT, (character) =>
     String(KANJI_DIGITS.findIndex((characters) => characters.includes(character))),
   );
 }
 
 /** Splits at the largest multiplier: coefficient × multiplier + remainder. Null if malformed. */
 function parseNumeral(text: string): Decimal | null {
-  if (UNGROUPED_NUMBER.test(text)) return text === '' ? ZERO : new ExactDecimal(text);
+  if (UNGROUPED_NUMBER.test(text)) return text === '' ? ZERO : parseDecimal(text);
   const multiplier = MULTIPLIER_PATTERNS.find(({ pattern }) => pattern.test(text));
   const parts = multiplier ? text.split(multiplier.pattern) : [];
   if (!multiplier || parts.length !== 2) return null;
@@ -47,9 +48,11 @@ export function readNumeral(text: string, start: number): Numeral | null {
   const end = skipPattern(NUMERAL, text, start);
   if (end === start) return null;
   const source = text.slice(start, end);
-  if (UNGROUPED_NUMBER.test(source))
-    return { amount: new ExactDecimal(source), end, errorCause: null };
-  if (DECIMAL_COMMA.test(source)) return { amount: ZERO, end, errorCause: 'decimalComma' };
-  const amount = parseNumeral(toArabicDigits(source.replace(/[, ]/g, '')));
+  if (source.includes(',') && DECIMAL_COMMA.test(source))
+    return { amount: ZERO, end, errorCause: 'decimalComma' };
+  const digits = source.replaceAll(',', '');
+  const amount = UNGROUPED_NUMBER.test(digits)
+    ? parseDecimal(digits)
+    : parseNumeral(toArabicDigits(digits.replace(' ', '')));
   return { amount: amount ?? ZERO, end, errorCause: amount ? null : 'invalidNumeral' };
 }

@@ -1,4 +1,4 @@
-import { sliceSource } from '../normalize';
+import { isUpperCaseAt } from '../normalize';
 import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
 import type { Value } from '../values/value';
 import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
@@ -20,7 +20,7 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   const { text } = line;
   const end = start + spelling.length;
   // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
-  if (spelling === 't' && sliceSource(line, start, end).normalize('NFKC') === 'T') return false;
+  if (spelling === 't' && isUpperCaseAt(line, start)) return false;
   // 2 t-shirts
   if (isLatinLetter(text, end + 1) && text[end] === '-')
     return findIdentifierEnd(line, start, end) === end;

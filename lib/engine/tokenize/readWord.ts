@@ -74,5 +74,11 @@ export function readWord(line: LineContext, start: number, touchesOperand: boole
   const wordEnd = findJapaneseWordEnd(line, start, skipPattern(LETTERS, text, start));
   const isLatinEnding = isLatinLetter(text, wordEnd - 1) && !isLatinLetter(text, wordEnd);
   const end = isLatinEnding ? findIdentifierEnd(line, start, wordEnd) : wordEnd;
-  return createToken(getWordKind(text.slice(start, end)), text, start, end);
+  const word = text.slice(start, end);
+  return createToken(
+    line.getBindingKind(word) === 'variable' ? 'name' : getWordKind(word),
+    text,
+    start,
+    end,
+  );
 }

@@ -1,11 +1,11 @@
 import { SYMBOLS } from '../vocabulary/keywords';
 import { isDigit, NAME, skipPattern, skipSpaces } from './characters';
 import { LITERAL_AT_DIGIT, LITERAL_AT_LETTER, LITERAL_AT_SYMBOL } from './literalPatterns';
-import { readAmount, readPrefixedMoney } from './readAmount';
+import { readAmount, readBareNumber, readPrefixedMoney } from './readAmount';
 import { readTimeRange } from './readTimeRange';
 import { readConversion, readRate } from './readUnitPhrase';
 import { readWord } from './readWord';
-import { createToken, type LineContext, type Token } from './token';
+import { createToken, type LineContext, type Token, type TokenKind } from './token';
 
 function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
   const end = skipPattern(pattern, text, start);
@@ -42,6 +42,21 @@ function readAtLetter(
   );
 }
 
+function readAtOperator(
+  line: LineContext,
+  start: number,
+  kind: TokenKind,
+  previous: Token | undefined,
+): Token {
+  const { text } = line;
+  // Before a space, only a slash can start anything longer: a rate.
+  const isAlone = text[start + 1] === ' ' && kind !== 'divide';
+  const phrase = isAlone
+    ? null
+    : (readLiteral(LITERAL_AT_SYMBOL, text, start) ?? readUnitPhrase(line, start, previous));
+  return phrase ?? createToken(kind, text, start, start + 1);
+}
+
 function readAtSymbol(line: LineContext, start: number, previous: Token | undefined): Token {
   const { text } = line;
   // A dot after a word or a dot is not a decimal point: "approx.5", "tea...5".
@@ -52,19 +67,26 @@ function readAtSymbol(line: LineContext, start: number, previous: Token | undefi
     readUnitPhrase(line, start, previous) ??
     readPrefixedMoney(line, start) ??
     (isPunctuation ? null : readAmount(line, start)) ??
-    createToken(SYMBOLS.get(text[start]) ?? 'punctuation', text, start, start + 1)
+    createToken('punctuation', text, start, start + 1)
+  );
+}
+
+function readAtDigit(line: LineContext, start: number): Token | null {
+  const { text } = line;
+  return (
+    readBareNumber(text, start) ??
+    readTimeRange(text, start) ??
+    readLiteral(LITERAL_AT_DIGIT, text, start) ??
+    readAmount(line, start)
   );
 }
 
 function readToken(line: LineContext, start: number, previous: Token | undefined): Token {
   const { text } = line;
-  if (isDigit(text, start)) {
-    const token =
-      readTimeRange(text, start) ??
-      readLiteral(LITERAL_AT_DIGIT, text, start) ??
-      readAmount(line, start);
-    if (token) return token;
-  }
+  const operatorKind = SYMBOLS.get(text[start]);
+  if (operatorKind) return readAtOperator(line, start, operatorKind, previous);
+  const number = isDigit(text, start) && readAtDigit(line, start);
+  if (number) return number;
   const nameEnd = skipPattern(NAME, text, start);
   return nameEnd > start
     ? readAtLetter(line, start, nameEnd, previous)

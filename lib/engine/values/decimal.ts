@@ -32,6 +32,12 @@ const ROUNDING_MODES = {
 
 export type RoundingMode = TaxRounding | 'floor' | 'ceil';
 
+/** `digits` is unsigned. decimal.js builds a small integer several times faster than it parses one. */
+export function parseDecimal(digits: string): Decimal {
+  const isSmallInteger = digits.length <= 7 && !digits.includes('.');
+  return new ExactDecimal(isSmallInteger ? Number(digits) : digits);
+}
+
 export function isTooLarge(amount: Decimal): boolean {
   // The exponent of Infinity is NaN, which fails the comparison.
   return !(amount.e <= MAX_EXPONENT);

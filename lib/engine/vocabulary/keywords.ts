@@ -38,7 +38,7 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['total', '計'],
   ['previous', '前, prev'],
   ['plus', 'plus, プラス, たす, 足す'],
-  ['minus', 'minus, マイナス, ひく, 引く'],
+  ['minus', 'minus, less, マイナス, ひく, 引く'],
   ['times', 'x, times, multiplied by, かける, 掛ける'],
   ['divide', 'divided by, わる, 割る'],
   ['at', 'at'],
@@ -77,7 +77,7 @@ export const TYPED_TOTAL_NAMES = createWordSet('合計, 合計金額, 小計, �
 
 export const CONVERSION_WORDS = createSpellingTable([
   ['arrow', 'to, →, ⇒, ->, =>'],
-  ['preposition', 'in, into, as, を'],
+  ['preposition', 'in, into, as'],
 ]);
 
 export const SUGGESTED_KEYWORDS =

@@ -41,11 +41,12 @@ export function matchSpelling<Meaning>(
   text: string,
   index: number,
 ): Spelling<Meaning> | undefined {
-  return table
-    .get(text[index])
-    ?.find(
-      (spelling) =>
-        text.startsWith(spelling.text, index) &&
-        !splitsLatinWord(text, index + spelling.text.length),
-    );
+  const candidates = table.get(text[index]);
+  if (!candidates) return undefined;
+  for (let rank = 0; rank < candidates.length; rank++) {
+    const spelling = candidates[rank].text;
+    if (text.startsWith(spelling, index) && !splitsLatinWord(text, index + spelling.length))
+      return candidates[rank];
+  }
+  return undefined;
 }

@@ -13,7 +13,7 @@ const ENGLISH_COUNTERS = `person, adult, child, kid, guest, head, night, month, 
 
 /** Counters that cannot name a rate. Other regular plurals are recognized by their ending. */
 const OTHER_COUNTERS = `people, ppl, pax, children, guests, nights, months, years, items, units,
-  pieces, pcs, sheets, pages, words, copies, points, pts, steps, gallons, calories, kcal, ct, count,
+  pieces, pcs, sheets, pages, words, copies, points, pts, steps, gallons, calories, kcal, ct, count, p,
   mpg, mph, kwh, gb, degrees, ℃, ℉, °c, °f, °, ', "`;
 
 /** Nouns that contain a price without stating one, such as 100円ショップ and 500円玉. */
@@ -51,7 +51,7 @@ export const CALENDAR_PERIODS = createSpellingTable([
 /** Words that may touch an amount without changing it: 500くらい. */
 export const FILLER_SUFFIXES =
   createWordSet(`くらい, ぐらい, ほど, 程, 程度, 前後, ずつ, です, でした,
-  だった, 也, 強, 弱, 以上, 以下, 以内, まで, から, のみ, だけ, は, が, に, も, 軽, 内, 外, 込, 非`);
+  だった, 也, 強, 弱, 以上, 以下, 以内, まで, から, のみ, だけ, は, が, に, も, 対象, 対象額, 軽, 内, 外, 込, 非`);
 
 /** A number that one of these directly follows is part of a word: 2次会, 1月分. */
 export const ORDINAL_SUFFIXES = splitWords('次会, 番, 号, 階, 位, 月, 年生, 年度');

@@ -9,10 +9,9 @@ import { markLabelOperators } from './markLabelOperators';
 import { markNames } from './markNames';
 import { markOperators } from './markOperators';
 import { markPhrases } from './markPhrases';
+import { markSentenceNumbers } from './markSentenceNumbers';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
-import { selectRun } from './selectRun';
-import { splitRuns } from './splitRuns';
 import { isAmount } from './tokenQueries';
 
 /**
@@ -25,12 +24,13 @@ export function markText(
   isAssignment: boolean,
 ): SumLabel | null {
   if (!isAssignment) markDates(line, tokens);
-  markIdentifiers(tokens);
+  markIdentifiers(line, tokens);
   markCounts(tokens);
   joinAmounts(line, tokens);
   removeRemarks(line, tokens);
   markOperators(line, tokens);
   markPhrases(line, tokens);
+  if (!isAssignment) markSentenceNumbers(line, tokens);
   removeTypedAnswer(tokens);
   // The right side of an assignment has no label, so its dashes are operators and 4人 is a value.
   if (!isAssignment) markDashes(line, tokens);
@@ -38,12 +38,4 @@ export function markText(
   if (!isAssignment) markLabelOperators(line, tokens);
   markNames(line, tokens, isAssignment);
   return isAssignment ? null : extractSumLabel(tokens);
-}
-
-/** Returns the tokens of the one run of arithmetic that the line means, or none. */
-export function selectExpression(tokens: Token[]): Token[] {
-  const runs = splitRuns(tokens).filter((run) =>
-    run.tokens.some((token) => token.position === 'operand' || token.kind === 'taxAdd'),
-  );
-  return runs.length === 0 ? [] : selectRun(runs).tokens;
 }

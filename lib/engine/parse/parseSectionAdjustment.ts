@@ -1,0 +1,43 @@
+import { getRunSpan } from '../select/selectRun';
+import { isPercent } from '../select/tokenQueries';
+import type { Token } from '../tokenize/token';
+import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
+import { createBinaryStep, createChain, createSum, type Step } from './expression';
+import { parseExpression } from './parseExpression';
+import { createTaxStep } from './phraseSteps';
+import type { Action, MarkedLine } from './statement';
+
+const REDUCED_RATE_WORD = / ?軽減(?:税率)? ?/;
+
+function parseTaxSteps({ tokens, run, label }: MarkedLine): Step[] | null {
+  const taxLabel = label.name.replace(REDUCED_RATE_WORD, '');
+  const isTax =
+    run.length === 0
+      ? taxLabel === '消費税'
+      : run.length === 1 &&
+        (run[0].kind === 'taxAdd' || (isPercent(run[0]) && TAX_LABELS.has(taxLabel)));
+  if (!isTax) return null;
+  const step = createTaxStep(tokens.filter((token) => token.kind === 'word' || token === run[0]));
+  const isReduced = taxLabel !== label.name && step.rate === 'taxRate';
+  return [{ ...step, operation: 'amount', rate: isReduced ? 'reducedTaxRate' : step.rate }];
+}
+
+function parseDiscountSteps({ run, label }: MarkedLine): Step[] | null {
+  const isDiscountMark = ({ kind }: Token): boolean =>
+    kind === 'off' || kind === 'minus' || kind === 'negative';
+  const operands = run.filter((token) => !isDiscountMark(token));
+  if (operands.length !== 1 || !isPercent(operands[0])) return null;
+  const isDiscount = label.name === '' ? run[1]?.kind === 'off' : hasDiscountWord(label.name);
+  return isDiscount
+    ? [createBinaryStep('times', parseExpression(operands)), { type: 'negate', ...getRunSpan(run) }]
+    : null;
+}
+
+/** 消費税, Tax 8% or 割引 10% alone on a line applies to the section's sum, as on a receipt. */
+export function parseSectionAdjustment(line: MarkedLine): Action | null {
+  if (line.run.length > 2) return null;
+  const steps = parseTaxSteps(line) ?? parseDiscountSteps(line);
+  if (!steps) return null;
+  const expression = createChain(createSum('total', steps[0]), steps);
+  return { type: 'afterValues', action: { type: 'value', expression }, otherwise: null };
+}

@@ -1,0 +1,46 @@
+import { isUpperCaseAt } from '../normalize';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
+import {
+  COUNT_LEADING_WORDS,
+  PRICE_LEADING_WORDS,
+  PRICE_TRAILING_WORDS,
+} from '../vocabulary/contextWords';
+import { isAmount, isCalculated, isEnglishWord, isInteger } from './tokenQueries';
+
+/** Up to this number, an integer in a sentence is usually a count, an hour or a day. */
+const MAX_SMALL_NUMBER = 12;
+const MAX_SHORT_LABEL_WORD_COUNT = 3;
+const MAX_LONG_LABEL_WORD_COUNT = 6;
+
+function isSentenceNumber(line: LineContext, tokens: Token[], index: number): boolean {
+  const wordsBefore = tokens.slice(0, index).filter(isEnglishWord);
+  const wordsAfter = tokens.slice(index + 1).filter(isEnglishWord);
+  const previousText = tokens[index - 1]?.text;
+  const isSmall = Number(tokens[index].text) <= MAX_SMALL_NUMBER;
+  if (isSmall && COUNT_LEADING_WORDS.has(previousText)) return true;
+  if (wordsAfter.length === 0) return false;
+
+  const nextText = tokens[index + 1].text;
+  if (nextText === 'of') return true;
+  // Whether a second amount is a rival is for selectRun to decide.
+  if (tokens.filter(isAmount).length > 1 || PRICE_LEADING_WORDS.has(previousText)) return false;
+  const wordCount = wordsBefore.length + wordsAfter.length;
+  if (PRICE_TRAILING_WORDS.has(nextText) || !isEnglishWord(tokens[index + 1])) {
+    return wordsBefore.length > 1 && wordCount > MAX_LONG_LABEL_WORD_COUNT;
+  }
+  if (wordsBefore.length === 0) return wordCount > MAX_SHORT_LABEL_WORD_COUNT;
+  const isInProperName = wordsBefore.length > 1 && isUpperCaseAt(line, tokens[index - 1].start);
+  return isSmall || isInProperName || line.isFirstLine || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
+}
+
+/**
+ * Marks unmarked integers that belong to an English sentence or name: "table for 5", "Flat 3
+ * bills". In "Paid 50 for gas" and "Rent 1200 due Friday" the words show an amount.
+ */
+export function markSentenceNumbers(line: LineContext, tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    if (isInteger(token) && !isCalculated(tokens, index) && isSentenceNumber(line, tokens, index)) {
+      setKind(token, 'literal');
+    }
+  });
+}

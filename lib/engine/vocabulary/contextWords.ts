@@ -1,0 +1,80 @@
+// Words that decide how the number beside them is read.
+import { createWordSet, splitWords } from './spellingTable';
+
+const PREPOSITION_LIST =
+  'for, of, at, by, in, on, with, between, among, until, till, before, after';
+
+export const PREPOSITIONS = createWordSet(PREPOSITION_LIST);
+
+/** A small number after one of these is a count or an hour: table for 5, need 2. */
+export const COUNT_LEADING_WORDS =
+  createWordSet(`${PREPOSITION_LIST}, got, get, need, needs, have, has,
+  buy, bring, maybe, another, all, the, those, these, are, were`);
+
+/** A number after one of these is an amount, whatever follows it. */
+export const PRICE_LEADING_WORDS =
+  createWordSet(`:, paid, pay, pays, spent, cost, costs, owe, owes, owed,
+  lent, borrowed, saved, earned, charged, withdrew, sent, gave`);
+
+/** Words that commonly follow an amount. */
+export const PRICE_TRAILING_WORDS =
+  createWordSet(`${PREPOSITION_LIST}, to, from, via, per, a, an, each,
+  ea, due, paid, cash, card, total, or, ish, max, approx, est, incl, including, monthly, weekly, yearly,
+  today, yesterday, this, last, left, back, extra, tip`);
+
+/** A number after one of these is no rival to a marked amount: Room 204 deposit $50. */
+export const QUALIFIER_WORDS = createWordSet(
+  `${PREPOSITION_LIST}, room, table, order, invoice, bus, iphone`,
+);
+
+/** A number of at most two digits after one of these is an index: Day 2. */
+export const ORDINAL_WORDS =
+  createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
+  phase, level, lesson, option, item, gate, platform, terminal, exit, aisle, lane, register,
+  table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
+  makes, no, 第, その, レジ, テーブル`);
+
+export const YEAR_LEADING_WORDS = createWordSet(
+  'in, since, until, year, fy, spring, summer, fall, autumn, winter',
+);
+
+/** Any integer after one of these is an identifier: ID 4821. */
+export const IDENTIFIER_WORDS =
+  createWordSet(`id, p, pp, pin, zip, tel, fax, ext, ref, po, apt, suite, auth,
+  confirmation, conf, sku, 内線, 担当, 伝票`);
+export const IDENTIFIER_ENDINGS = splitWords('番号, 品番, 型番, number, ending in, ending, code');
+
+/** A long or hyphenated number after one of these is an identifier, as is any in a title. */
+export const CODE_WORDS =
+  createWordSet(`invoice, estimate, quote, order, receipt, booking, account, acct,
+  routing, tracking, no, 普通, 当座, 口座`);
+
+export const ADDRESS_WORD = /[市区町村郡]/;
+
+/** A time range after one of these is a schedule, not a duration to add. */
+export const OPENING_HOURS_WORDS = createWordSet(
+  'open, opens, closed, 営業, 営業時間, 受付時間, 開館',
+);
+
+export const WEEKDAYS =
+  createWordSet(`月, 火, 水, 木, 金, 土, 日, 祝, mon, tue, tues, wed, thu, thur,
+  thurs, fri, sat, sun, monday, tuesday, wednesday, thursday, friday, saturday, sunday`);
+
+/** Words that end in s and do not make the number before them a count: 45 groceries. */
+export const UNCOUNTED_WORDS =
+  createWordSet(`groceries, drinks, snacks, utilities, taxes, fees, tips,
+  savings, supplies, tolls, bills, expenses, clothes, toiletries, gifts, towards, gas, was, this, has`);
+
+/** Words that put a following "total" or "average" inside a sentence. */
+export const DETERMINERS = createWordSet('the, a, an, in, on, this, that');
+
+const DATE_WORDS = createWordSet(
+  'due, date, dated, at, by, on, until, till, from, since, deadline, expires, paid',
+);
+const DATE_WORD_ENDINGS = splitWords(
+  '日, 日付, 期限, 納期, 締切, 締め切り, 予定, 予約, 出発, 到着, まで, から',
+);
+
+export function isDateWord(word: string): boolean {
+  return DATE_WORDS.has(word) || DATE_WORD_ENDINGS.some((ending) => word.endsWith(ending));
+}
