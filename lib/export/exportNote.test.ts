@@ -33,8 +33,8 @@ describe('txt', () => {
 
     expect(content.split('\n')).toEqual([
       'Lunch',
-      'set 1,200 × 3\t= 3,600',
-      '1 ÷ 0\t= ?',
+      'set 1,200 × 3  // = 3,600',
+      '1 ÷ 0  // = ?',
       '',
       '----------',
       '※ Total: 3,600',

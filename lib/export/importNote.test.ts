@@ -39,8 +39,8 @@ it('imports a file whose characters cross the boundaries of decoding blocks', as
   expect((await importContent(body)).body).toBe(body);
 });
 
-it("keeps a user's own assignments, ruled line and remarks", async () => {
-  const body = 'rate\t= 5\n\n----------\n※ Total: 5\n※ paid\n';
+it("keeps a user's own comments, ruled line and remarks", async () => {
+  const body = '2 + 3  // = 5\n\n----------\n※ Total: 5\n※ paid\n';
 
   expect((await importContent(body)).body).toBe(body);
 });
@@ -72,9 +72,25 @@ describe("the app's own export", () => {
     expect((await importContent(paddedText)).body).toBe('tea 100');
   });
 
+  it('gives the same total when it is pasted instead of imported', () => {
+    const text = exportText('牛乳198\nクーポン -50\n消費税\n合計');
+
+    expect(evaluateNote(text, settings).total.value).toBe('162');
+  });
+
   it('comes back unchanged for any note', () => {
     const fragment = fc.oneof(
-      fc.constantFrom('\n', '\t= ', '\t= 5', '?', '1,200', ' kg', '※ ', '合計', exportText('1')),
+      fc.constantFrom(
+        '\n',
+        '  // = ',
+        '  // = 5',
+        '?',
+        '1,200',
+        ' kg',
+        '※ ',
+        '合計',
+        exportText('1'),
+      ),
       fc.string({ unit: 'grapheme', maxLength: 3 }),
     );
 

@@ -9,7 +9,8 @@ import {
 
 import type { ExportLabels } from './exportLabels';
 
-// The footer is a ruled line and comments, so pasting it into a note adds nothing to the total.
+// Results and the footer are comments, so the text gives the same results when pasted into a note.
+// A bare `= 198` would not: it turns `牛乳198` into an assignment.
 const FOOTER_RULE = '----------';
 const FOOTER_SIGNATURE = '※ Kazunote: ';
 const FOOTER_PATTERN = new RegExp(
@@ -17,8 +18,8 @@ const FOOTER_PATTERN = new RegExp(
   'g',
 );
 
-const RESULT_SEPARATOR = '\t= ';
-const RESULT_SUFFIX_PATTERN = /\t= (\?|-?[\d,.]+( \S+)?)? *$/;
+const RESULT_SEPARATOR = '  // = ';
+const RESULT_SUFFIX_PATTERN = / {2}\/\/ = (\?|-?[\d,.]+( \S+)?)? *$/;
 
 function formatLine(line: LineResult, settings: CalculationSettings): string {
   const resultText = formatLineResult(line, settings);
