@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -37,10 +36,6 @@ export function AppRoot({ services, children }: Props): ReactElement | null {
     void loadStores(stores);
   }, [stores]);
 
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
@@ -52,11 +47,8 @@ export function AppRoot({ services, children }: Props): ReactElement | null {
                 <LanguageProvider>
                   <MonetizationProvider>
                     <AppearanceProvider>
-                      {/* Sheets and dialogs mount in this host, so toasts stay above them. */}
-                      <Portal.Host>
-                        <ExpoRoot context={routeContext} />
-                        {children}
-                      </Portal.Host>
+                      <ExpoRoot context={routeContext} />
+                      {children}
                       <ToastHost />
                     </AppearanceProvider>
                   </MonetizationProvider>

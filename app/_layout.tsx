@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+import { Portal } from 'react-native-paper';
 
 import { useStorageMaintenance } from '@/components/root/useStorageMaintenance';
 import { TRANSPARENT } from '@/constants/theme';
@@ -20,12 +22,20 @@ const SHEET_ROUTE_OPTIONS = {
 export default function StackLayout(): ReactElement {
   const palette = usePalette();
   useStorageMaintenance();
+  useEffect(() => SplashScreen.hide(), []);
+
+  // Sheets and dialogs mount in this host, which is inside the error boundary and below toasts.
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
-    >
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="new-note" options={SHEET_ROUTE_OPTIONS} />
-    </Stack>
+    <Portal.Host>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: palette.background },
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="new-note" options={SHEET_ROUTE_OPTIONS} />
+      </Stack>
+    </Portal.Host>
   );
 }
