@@ -72,7 +72,7 @@ export function parseLine(line: LineContext): ParsedLine {
       marked.run = tokens;
     } else {
       marked.sumLabel = markText(line, tokens, assignment !== null);
-      marked.run = selectRun(tokens);
+      marked.run = selectRun(line, tokens);
       marked.label = readLabel(line, tokens, marked.run);
       checkCounts(marked.run);
     }

@@ -22,17 +22,19 @@ function joinQuantities([first, ...rest]: Token[]): Join | null {
   return tokenCount > 1 ? { kind: 'amount', value, tokenCount } : null;
 }
 
-/** 2〜3個, 10-15 min, 大さじ1〜2. */
+/** 2〜3個, 10-15 min, 大さじ1〜2, won 7-4 today. */
 function joinRange([low, mark, high, next]: Token[]): Join | null {
-  if (!low.value || !high?.value || !low.value.amount.lessThan(high.value.amount)) {
-    const isMeasureRange = isQuantity(low) && mark?.text === '~' && isInteger(high, 1);
-    return isMeasureRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
-  }
-  const isHyphen = mark.text === '-' && areTouching(low, mark) && areTouching(mark, high);
-  const isRange = mark.text === '~' || (isHyphen && isPrice(low));
-  const hasSuffix =
-    high.kind === 'count' || isQuantity(high) || (isInteger(high, 2) && next?.kind === 'word');
-  return isRange && hasSuffix ? { kind: 'literal', value: null, tokenCount: 3 } : null;
+  if (!low.value || !high?.value) return null;
+  const isHyphenated =
+    mark.text === '-' && isInteger(low) && areTouching(low, mark) && areTouching(mark, high);
+  if (mark.text !== '~' && !isHyphenated) return null;
+
+  const isAscending = low.value.amount.lessThan(high.value.amount);
+  const isRange =
+    (isAscending && (high.kind === 'count' || isQuantity(high))) ||
+    (isInteger(high, 2) &&
+      (isQuantity(low) || (isInteger(low, isAscending ? 2 : 1) && next?.kind === 'word')));
+  return isRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
 }
 
 /** 100円単位で切り上げ, 切り上げ 100円単位, round up to the nearest 5. */

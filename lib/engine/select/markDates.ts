@@ -1,76 +1,102 @@
 import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { isDateWord, WEEKDAYS } from '../vocabulary/contextWords';
-import { isInteger, isMoney, isWordLike } from './tokenQueries';
+import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
+import { isInteger, isMoney, isWordLike, type Neighbor } from './tokenQueries';
 
 export const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);
-const USUAL_DIVISOR = /^(?:[1-9]|1[026])(?!\d)/;
+const USUAL_DIVISOR = /^(?:[1-9]|1[026])$/;
 /** A month, a slash and a day. */
 const DATE_TOKEN_COUNT = 3;
+const MIN_SENTENCE_WORD_COUNT = 3;
+
+/** A month/day or a range of two, with the rest of its line. */
+type Candidate = { before: Token[]; date: Token[]; after: Token[] };
 
 function startsMonthAndDay(line: LineContext, tokens: Token[], index: number): boolean {
   const day = tokens[index + 2];
-  if (!isInteger(tokens[index], 2) || !day || day.value?.unit) return false;
+  if (tokens[index + 1]?.text !== '/' || !day || day.value?.unit || !isInteger(tokens[index], 2))
+    return false;
   return MONTH_AND_DAY.test(line.text.slice(tokens[index].start, day.end));
 }
 
-function isTitle(line: LineContext, tokens: Token[], start: number, end: number): boolean {
-  if (!line.isFirstLine) return false;
-  const otherTokens = [...tokens.slice(0, start), ...tokens.slice(end)];
-  const isLabelToken = (token: Token): boolean =>
-    token.position === 'text' ||
-    token.kind === 'count' ||
-    token.kind === 'of' ||
-    token.text === '-';
-  return otherTokens.some(isWordLike) && otherTokens.every(isLabelToken);
+/** 9/6 - 9/12 ends in the same or the next month, unlike 3/4 - 1/2. */
+function startsDateRange(line: LineContext, tokens: Token[], index: number): boolean {
+  const secondIndex = index + DATE_TOKEN_COUNT + 1;
+  if (tokens[secondIndex - 1]?.kind !== 'minus' || !startsMonthAndDay(line, tokens, secondIndex))
+    return false;
+  return [0, 1, -11].includes(Number(tokens[secondIndex].text) - Number(tokens[index].text));
 }
 
-/** After a label, 1/2 is a division unless its words or its day show a date: 納期 2/4, 現調 2/18. */
-function isLabelledDate(tokens: Token[], start: number, end: number): boolean {
-  const word = tokens[tokens[start - 1].kind === 'punctuation' ? start - 2 : start - 1];
-  const next = tokens[end];
-  const isCalculated =
-    next?.kind === 'equals' ||
-    (next?.position === 'infix' &&
-      next.kind !== 'at' &&
-      tokens[end + 1]?.position !== 'text' &&
-      !(next.text === '-' && isMoney(tokens[end + 1])));
-  if (word?.position !== 'text' || isCalculated) return false;
-  const day = tokens[end - 1];
+function isTitle(line: LineContext, otherTokens: Token[]): boolean {
+  const isLabelToken = ({ position, kind, text }: Token): boolean =>
+    position === 'text' || kind === 'count' || kind === 'of' || text === '-';
+  return line.isFirstLine && otherTokens.some(isWordLike) && otherTokens.every(isLabelToken);
+}
+
+/** The dash of "1/9 - Lunch" and "1/9 - $12" is a separator, and the の of 1/9の買い物 joins words. */
+function continuesArithmetic([operator, operand]: Neighbor[]): boolean {
+  if (operator?.text === '-' || operator?.text === 'の')
+    return operand?.position !== 'text' && !isMoney(operand);
+  return operator?.kind === 'equals' || (operator?.position === 'infix' && operator.kind !== 'at');
+}
+
+/** After a short label, 1/2 is a division unless its words or its day show a date: 納期 2/4, 現調 2/18. */
+function isLabelledDate({ before, date, after }: Candidate): boolean {
+  const label = before.filter((token) => token.kind !== 'punctuation');
+  const word = label.at(-1);
+  if (word && word.position !== 'text' && !(word.text === 'of' && label.at(-2)?.kind === 'word'))
+    return false;
+  const next = after[0];
+  const precedesText =
+    next !== undefined &&
+    next.position !== 'operand' &&
+    next.position !== 'postfix' &&
+    !QUOTIENT_WORDS.has(next.text);
   return (
-    isDateWord(word.text) ||
-    isDateWord(next?.text ?? '') ||
-    next?.kind === 'literal' ||
-    next?.text === '~' ||
-    !USUAL_DIVISOR.test(day.text)
+    precedesText ||
+    isDateWord(word?.text ?? '') ||
+    label.length >= MIN_SENTENCE_WORD_COUNT ||
+    date.length > DATE_TOKEN_COUNT ||
+    !USUAL_DIVISOR.test(date[2].text)
   );
 }
 
-function isDate(line: LineContext, tokens: Token[], start: number, end: number): boolean {
-  const next = tokens[end];
-  const weekdays = [tokens[start - 1], next?.kind === 'open' ? tokens[end + 1] : next];
+function isDate(line: LineContext, candidate: Candidate): boolean {
+  const { before, date, after } = candidate;
+  const weekdays = [before.at(-1), after[after[0]?.kind === 'open' ? 1 : 0]];
   if (weekdays.some((token) => token && WEEKDAYS.has(token.text))) return true;
-  if (start > 0) return isTitle(line, tokens, start, end) || isLabelledDate(tokens, start, end);
-
-  const label = next?.text === '-' || next?.kind === 'of' ? tokens[end + 1] : next;
-  const startsLabel = label?.position === 'text' && label.kind !== 'equals';
-  if (next?.text === '-' && isMoney(label)) return true;
-  return startsLabel || isWordLike(next) || tokens[end - 1].kind !== 'amount';
+  if (continuesArithmetic(after)) return false;
+  if (before.length > 0) return isTitle(line, [...before, ...after]) || isLabelledDate(candidate);
+  const next: Neighbor = after[0];
+  const precedesLabel = next?.position === 'text' || next?.position === 'infix' || isWordLike(next);
+  return precedesLabel || date[2].kind !== 'amount';
 }
 
 /** Marks a month/day that is not a division, and the year of a title. */
 export function markDates(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
-    if (TITLE_YEAR.test(token.text) && isTitle(line, tokens, index, index + 1))
+    if (
+      line.isFirstLine &&
+      TITLE_YEAR.test(token.text) &&
+      isTitle(
+        line,
+        tokens.filter((other) => other !== token),
+      )
+    ) {
       setKind(token, 'literal');
+    }
     if (!startsMonthAndDay(line, tokens, index)) continue;
 
-    let end = index + DATE_TOKEN_COUNT;
-    const isRange = tokens[end]?.kind === 'minus' && startsMonthAndDay(line, tokens, end + 1);
-    if (isRange) end += 1 + DATE_TOKEN_COUNT;
-    if (isDate(line, tokens, index, end)) {
+    const end =
+      index + (startsDateRange(line, tokens, index) ? 2 * DATE_TOKEN_COUNT + 1 : DATE_TOKEN_COUNT);
+    const candidate = {
+      before: tokens.slice(0, index),
+      date: tokens.slice(index, end),
+      after: tokens.slice(end),
+    };
+    if (isDate(line, candidate)) {
       tokens.splice(
         index,
         end - index,

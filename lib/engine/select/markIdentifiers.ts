@@ -3,6 +3,7 @@ import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   ADDRESS_WORD,
   CODE_WORDS,
+  CONTACT_WORDS,
   IDENTIFIER_ENDINGS,
   IDENTIFIER_WORDS,
   OPENING_HOURS_WORDS,
@@ -25,7 +26,7 @@ function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): 
     isUpperCaseAt(line, word.start + 1);
   return (
     isZipCode ||
-    IDENTIFIER_WORDS.has(word.text) ||
+    (IDENTIFIER_WORDS.has(word.text) && !isInteger(number, 2)) ||
     IDENTIFIER_ENDINGS.some((ending) => line.text.endsWith(ending, word.end)) ||
     (isHyphenated && isInteger(number, 2) && ADDRESS_WORD.test(word.text))
   );
@@ -35,11 +36,14 @@ function isIdentifier(line: LineContext, tokens: Token[], index: number): boolea
   const number = tokens[index];
   const separator = tokens[index - 1]?.kind === 'punctuation' ? tokens[index - 1].text : '';
   const word = tokens[separator ? index - 2 : index - 1];
-  if (word?.kind !== 'word') return false;
+  if (word?.kind !== 'word' && word?.kind !== 'count') return false;
   if (isQuantity(number)) return OPENING_HOURS_WORDS.has(word.text);
   if (!isInteger(number)) return false;
   if (isCode(line, word, number, tokens[index + 1])) return true;
   if (separator === ':' || isCalculated(tokens, index)) return false;
+  // The last word of a title may end in digits: スキー旅行 白馬47.
+  if (line.isFirstLine && index > 1 && isInteger(number, 2) && areTouching(word, number))
+    return true;
   return (
     (ORDINAL_WORDS.has(word.text) && isInteger(number, 2)) ||
     (YEAR_LEADING_WORDS.has(word.text) && YEAR.test(number.text))
@@ -48,8 +52,10 @@ function isIdentifier(line: LineContext, tokens: Token[], index: number): boolea
 
 /** Marks numbers that the word before them makes text. */
 export function markIdentifiers(line: LineContext, tokens: Token[]): void {
+  const isContactLine = tokens.some((token) => CONTACT_WORDS.has(token.text));
   tokens.forEach((token, index) => {
-    if (token.kind !== 'amount' || !isIdentifier(line, tokens, index)) return;
+    if (token.kind !== 'amount') return;
+    if (!(isContactLine && isInteger(token)) && !isIdentifier(line, tokens, index)) return;
     setKind(token, 'literal');
     for (let end = index + 1; tokens[end]?.kind === 'minus' && tokens[end + 1]?.value; end += 2) {
       if (!areTouching(tokens[end - 1], tokens[end])) break;

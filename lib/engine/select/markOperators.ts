@@ -72,7 +72,11 @@ function markUnitPrice(tokens: Token[], index: number): void {
   const left = findArithmeticNeighbor(tokens, index, -1);
   const price = tokens[index + 1];
   if (token.text === 'at') {
-    if (!isMoney(price) || !(left?.kind === 'count' || isQuantity(left))) setKind(token, 'word');
+    const isUnitPrice = tokens[index + 2]?.text === 'each' || tokens[index + 2]?.kind === 'per';
+    const multiplies = isUnitPrice
+      ? Boolean(left?.value)
+      : isMoney(price) && (left?.kind === 'count' || isQuantity(left));
+    if (!multiplies) setKind(token, 'word');
     return;
   }
   if (isPrice(price) && price.value) price.value.currency ??= UNSPECIFIED_CURRENCY;

@@ -18,19 +18,22 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   const previousText = tokens[index - 1]?.text;
   const isSmall = Number(tokens[index].text) <= MAX_SMALL_NUMBER;
   if (isSmall && COUNT_LEADING_WORDS.has(previousText)) return true;
+  // A line of several fields is a header: "Server: Kim  Guests: 3".
+  if (isSmall && tokens.filter((token) => token.text === ':').length > 1) return true;
   if (wordsAfter.length === 0) return false;
 
-  const nextText = tokens[index + 1].text;
+  const nextText = wordsAfter[0].text;
   if (nextText === 'of') return true;
   // Whether a second amount is a rival is for selectRun to decide.
   if (tokens.filter(isAmount).length > 1 || PRICE_LEADING_WORDS.has(previousText)) return false;
+
   const wordCount = wordsBefore.length + wordsAfter.length;
-  if (PRICE_TRAILING_WORDS.has(nextText) || !isEnglishWord(tokens[index + 1])) {
+  if (PRICE_TRAILING_WORDS.has(nextText) || (!isSmall && !isEnglishWord(tokens[index + 1]))) {
     return wordsBefore.length > 1 && wordCount > MAX_LONG_LABEL_WORD_COUNT;
   }
   if (wordsBefore.length === 0) return wordCount > MAX_SHORT_LABEL_WORD_COUNT;
   const isInProperName = wordsBefore.length > 1 && isUpperCaseAt(line, tokens[index - 1].start);
-  return isSmall || isInProperName || line.isFirstLine || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
+  return isSmall || isInProperName || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
 }
 
 /**

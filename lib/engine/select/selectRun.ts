@@ -1,16 +1,16 @@
 import { LineError } from '../errors';
+import type { NormalizedLine } from '../normalize';
 import type { Token } from '../tokenize/token';
 import type { Span } from '../types';
-import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
+import { isSecondItem } from './isSecondItem';
 import { MONTH_AND_DAY } from './markDates';
-import { type Run, splitRuns } from './splitRuns';
+import { hasWordBefore, type Run, splitRuns } from './splitRuns';
 import {
   areTouching,
-  isEnglishWord,
+  hasCents,
   isInteger,
   isMoney,
   isPercent,
-  isPrice,
   isQuantity,
   joinTokenTexts,
 } from './tokenQueries';
@@ -19,15 +19,12 @@ const RANK = { detail: 0, quantity: 1, plain: 2, money: 3 };
 
 const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
 const NUMBER_SEPARATORS = new Set(',、.。');
-const PRICE_WITH_CENTS = /\.\d\d$/;
+const DIGIT_GROUP = /^\d{3}(?!\d)/;
+
 const MIN_PRODUCT_CODE_LENGTH = 8;
 
 export function getRunSpan(tokens: Token[]): Span {
   return { start: tokens[0].start, end: tokens[tokens.length - 1].end };
-}
-
-function hasWordBefore(run: Run): boolean {
-  return run.textBefore.some((token) => token.kind === 'word');
 }
 
 function isLabelPercent(run: Run, nextRun: Run): boolean {
@@ -38,7 +35,7 @@ function isLabelPercent(run: Run, nextRun: Run): boolean {
 function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
   const hasOnlyIntegers = run.tokens.every((token) => isInteger(token) || token.text === '/');
   const isOwnItem = hasWordBefore(run) && hasWordBefore(nextRun);
-  return hasOnlyIntegers && !isOwnItem && PRICE_WITH_CENTS.test(nextRun.tokens[0].text);
+  return hasOnlyIntegers && !isOwnItem && hasCents(nextRun.tokens[0]);
 }
 
 /** A run that describes the item when the line has another: a date, a code, 2% milk, 2人+1人. */
@@ -57,34 +54,6 @@ function rankRun(run: Run, index: number, runs: Run[]): number {
   if (run.tokens.some(isMoney)) return RANK.money;
   if (run.tokens.some(isQuantity)) return RANK.quantity;
   return isDetail(run, runs[index + 1]) ? RANK.detail : RANK.plain;
-}
-
-/** A yen price is an integer of two digits or more, so the 0.38 of ゲルペン0.38 is not one. */
-function couldBePrice({ tokens }: Run, selected: Run): boolean {
-  if (tokens.length > 1) return tokens.some(isPrice) && tokens.every((token) => token.text !== '/');
-  const amount = tokens[0].value?.amount;
-  const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
-  return (
-    isPercent(tokens[0]) ||
-    (amount !== undefined && (!isYen || (amount.isInteger() && amount.gte(10))))
-  );
-}
-
-/** Whether `run` is an item of its own, like パン 150 beside 牛乳 200円. */
-function isSecondItem(run: Run, nextRun: Run | undefined, selected: Run): boolean {
-  if (!hasWordBefore(run) || !hasWordBefore(selected) || !couldBePrice(run, selected)) return false;
-  const wordBefore = run.textBefore[run.textBefore.length - 1];
-  if (QUALIFIER_WORDS.has(wordBefore.text)) return false;
-  if (!nextRun || !isEnglishWord(wordBefore) || !run.tokens.every((token) => isInteger(token)))
-    return true;
-  // English names hold integers: "sheets 400 thread count $45". A second item has a one-word label.
-  const label = nextRun.textBefore.filter((token) => token.text !== ',' && token.text !== 'and');
-  return (
-    isInteger(run.tokens[0], 4) &&
-    label.length === 1 &&
-    !PREPOSITIONS.has(label[0].text) &&
-    !label[0].text.endsWith('ed')
-  );
 }
 
 /** Rejects neighbours that read as one number or one product, whatever their rank. */
@@ -112,7 +81,8 @@ function checkNeighbors(left: Run, right: Run): void {
   const isSplitNumber =
     areTouching(last, first) ||
     separator === '~' ||
-    (NUMBER_SEPARATORS.has(separator) && /^\d/.test(first.text)) ||
+    (NUMBER_SEPARATORS.has(separator) &&
+      (DIGIT_GROUP.test(first.text) || gap.end - gap.start === 1)) ||
     /^0\d/.test(first.text);
   if (
     isSplitNumber &&
@@ -124,7 +94,7 @@ function checkNeighbors(left: Run, right: Run): void {
 }
 
 /** Returns the run with a currency mark, else the plain number, else the quantity. */
-export function selectRun(tokens: Token[]): Token[] {
+export function selectRun(line: NormalizedLine, tokens: Token[]): Token[] {
   const runs = splitRuns(tokens);
   if (runs.length <= 1) return runs[0]?.tokens ?? [];
   runs.slice(1).forEach((run, index) => checkNeighbors(runs[index], run));
@@ -135,7 +105,7 @@ export function selectRun(tokens: Token[]): Token[] {
   const rivals = runs.filter(
     (run, index) =>
       ranks[index] === bestRank ||
-      (ranks[index] === RANK.plain && isSecondItem(run, runs[index + 1], selected)),
+      (ranks[index] === RANK.plain && isSecondItem(line, run, runs[index + 1], selected)),
   );
   if (rivals.length === 1) return selected.tokens;
   throw new LineError(

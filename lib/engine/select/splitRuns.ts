@@ -4,6 +4,10 @@ import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
 /** Consecutive tokens of arithmetic, and the text that directly precedes them. */
 export type Run = { tokens: Token[]; textBefore: Token[] };
 
+export function hasWordBefore(run: Run): boolean {
+  return run.textBefore.some((token) => token.kind === 'word');
+}
+
 /** The 30% of "3,000円 30%オフ" and the 500 of "20% off 500" continue their run. */
 function continuesRun(tokens: Token[], index: number): boolean {
   return (

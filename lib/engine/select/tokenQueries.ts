@@ -52,6 +52,10 @@ export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
   );
 }
 
+export function hasCents(token: Token): boolean {
+  return /\.\d\d$/.test(token.text);
+}
+
 /** The 引き of 20%引き or the 増 of 2割増. */
 export function isAdjustment(token: Neighbor): boolean {
   return token?.kind === 'off' || token?.kind === 'markup';

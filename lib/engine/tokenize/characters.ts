@@ -5,6 +5,9 @@ const SUPPLEMENTARY_KANJI = '[\ud840-\ud87f][\udc00-\udfff]';
 // Bounded repetition keeps tokenization linear on a line that has no separators.
 export const NAME_SOURCE = `(?!\\d)(?:[\\d${ALPHABETIC}${JAPANESE}]|${SUPPLEMENTARY_KANJI}){1,64}`;
 export const NAME = new RegExp(NAME_SOURCE, 'y');
+/** An English name may have several words, none of them an operator: hourly rate. */
+export const NEXT_NAME_WORD = / (?!(?:x|times|plus|minus|to)\b)[a-z]+\b/y;
+export const MAX_NAME_WORD_COUNT = 4;
 export const LETTERS = new RegExp(
   `(?:[${ALPHABETIC}${JAPANESE}]|${SUPPLEMENTARY_KANJI}){1,64}`,
   'y',

@@ -1,6 +1,12 @@
 import type { Span } from '../types';
-import { TYPED_TOTAL_NAMES } from '../vocabulary/keywords';
-import { matchPattern, NAME_SOURCE, skipPattern } from './characters';
+import { TYPED_TOTAL_NAME } from '../vocabulary/keywords';
+import {
+  matchPattern,
+  MAX_NAME_WORD_COUNT,
+  NAME_SOURCE,
+  NEXT_NAME_WORD,
+  skipPattern,
+} from './characters';
 
 const BULLET = '[・•●○◯◎■□◆◇★☆▶▷►☐☑☒✓✔✅①-⑳]';
 const CHECK_BOX = '(?:[-*] )?\\[[ x✓]?\\]';
@@ -9,7 +15,10 @@ const ITEM_NUMBER =
   '(?:\\d{1,3}\\.(?!\\d)|\\(?\\d{1,2}\\)|[a-z]\\))(?! *(?:[-−+*×/÷^(=²³]|x[ \\d]|$))';
 const LIST_MARKER = new RegExp(` *(?:(?:${BULLET}|${CHECK_BOX}|${ITEM_NUMBER}) *){0,2}`, 'y');
 
-const ASSIGNMENT = new RegExp(`([-*] +)?(${NAME_SOURCE}) *=(?![=>])`, 'y');
+const ASSIGNMENT = new RegExp(
+  `([-*] +)?(${NAME_SOURCE}(?:${NEXT_NAME_WORD.source}){0,${MAX_NAME_WORD_COUNT - 1}}) *=(?![=>])`,
+  'y',
+);
 const LONE_AMOUNT = /^[ \d,.¥$€£円万千]*$/;
 const HEADING = /^ *#{1,6} /;
 /** The slashes of a URL follow a colon. */
@@ -36,7 +45,7 @@ export function findAssignment(text: string, contentStart: number): Assignment |
   if (!match) return null;
   const name = match[2];
   const valueStart = contentStart + match[0].length;
-  if (TYPED_TOTAL_NAMES.has(name) && LONE_AMOUNT.test(text.slice(valueStart))) return null;
+  if (TYPED_TOTAL_NAME.test(name) && LONE_AMOUNT.test(text.slice(valueStart))) return null;
   const start = contentStart + (match[1]?.length ?? 0);
   return { name, start, end: start + name.length, valueStart };
 }

@@ -8,7 +8,8 @@ const MONTH_NAME =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?';
 const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)?`;
-const STREET_TYPE = 'st|street|ave|avenue|rd|road|blvd|lane|ln|drive|dr|grove|terrace|crescent|hwy';
+const STREET_TYPE =
+  'st|street|ave|avenue|rd|road|blvd|lane|ln|drive|dr|grove|terrace|crescent|hwy|close|court|ct|place|gardens';
 const HYPHEN = '[-−]';
 const RANGE_MARK = ' ?[-−~] ?';
 export const MERIDIEM = '[ap]\\.?m\\.?(?![a-z])';
@@ -31,7 +32,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   domesticPhone: `0\\d{1,4}${HYPHEN}\\d{1,4}${HYPHEN}\\d{3,4}(?!\\d)`,
   spacedPhone: '0\\d{1,4} (?:\\d{6}|\\d{3,4} \\d{3,4})(?![\\d.,])',
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
-  zeroPaddedCode: `\\d{1,8}${HYPHEN}0\\d[-\\d]*`,
+  zeroPaddedCode: '\\d{1,8}[-−/]0\\d[-/\\d]*',
   ratio: '\\d{1,2}(?::\\d{1,2})+(?![\\d.,])',
   nominalSize:
     '\\d{1,2}(?:x\\d{1,2}){1,2}(?="?[ -](?!x\\b|each|plus|minus|times)[a-z]| - [$€£])(?:[ -]in(?:ch)?\\b)?',
@@ -43,7 +44,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
 export const LITERAL_AT_LETTER = compileAlternatives({
   url: '(?:https?://|www\\.)[^ ]*|[\\w.-]{1,64}\\.(?:com|org|net|jp)/[^ ]*',
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
-  serialNumber: 'no\\. ?\\d[^ ]*',
+  serialNumber: 'no\\. ?\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
   monthNameAndYear: `${MONTH_NAME},? ${RECENT_YEAR}${NUMBER_END}`,
   monthNameAndDay:

@@ -1,5 +1,12 @@
 import { SYMBOLS } from '../vocabulary/keywords';
-import { isDigit, NAME, skipPattern, skipSpaces } from './characters';
+import {
+  isDigit,
+  MAX_NAME_WORD_COUNT,
+  NAME,
+  NEXT_NAME_WORD,
+  skipPattern,
+  skipSpaces,
+} from './characters';
 import { LITERAL_AT_DIGIT, LITERAL_AT_LETTER, LITERAL_AT_SYMBOL } from './literalPatterns';
 import { readAmount, readBareNumber, readPrefixedMoney } from './readAmount';
 import { readTimeRange } from './readTimeRange';
@@ -21,6 +28,18 @@ function readUnitPhrase(
   return readConversion(line, start) ?? readRate(line, start);
 }
 
+function readMultiWordName(line: LineContext, start: number, firstWordEnd: number): Token | null {
+  let name: Token | null = null;
+  for (let end = firstWordEnd, wordCount = 1; wordCount < MAX_NAME_WORD_COUNT; wordCount++) {
+    const nextEnd = skipPattern(NEXT_NAME_WORD, line.text, end);
+    if (nextEnd === end) break;
+    end = nextEnd;
+    if (line.getBindingKind(line.text.slice(start, end)) === 'variable')
+      name = createToken('name', line.text, start, end);
+  }
+  return name;
+}
+
 function readAtLetter(
   line: LineContext,
   start: number,
@@ -28,6 +47,8 @@ function readAtLetter(
   previous: Token | undefined,
 ): Token {
   const { text } = line;
+  const longName = readMultiWordName(line, start, nameEnd);
+  if (longName) return longName;
   const bindingKind = line.getBindingKind(text.slice(start, nameEnd));
   if (bindingKind === 'variable') return createToken('name', text, start, nameEnd);
   // The digits of a name that is assigned further down, such as 単価2, are not an amount.

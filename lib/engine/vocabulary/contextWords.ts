@@ -32,22 +32,26 @@ export const ORDINAL_WORDS =
   createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
   phase, level, lesson, option, item, gate, platform, terminal, exit, aisle, lane, register,
   table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
-  makes, no, 第, その, レジ, テーブル`);
+  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, 担当, 第, その, レジ, テーブル`);
 
 export const YEAR_LEADING_WORDS = createWordSet(
   'in, since, until, year, fy, spring, summer, fall, autumn, winter',
 );
 
 /** Any integer after one of these is an identifier: ID 4821. */
-export const IDENTIFIER_WORDS =
-  createWordSet(`id, p, pp, pin, zip, tel, fax, ext, ref, po, apt, suite, auth,
+export const IDENTIFIER_WORDS = createWordSet(`id, p, pp, pin, zip, ext, ref, po, apt, suite, auth,
   confirmation, conf, sku, 内線, 担当, 伝票`);
-export const IDENTIFIER_ENDINGS = splitWords('番号, 品番, 型番, number, ending in, ending, code');
+export const IDENTIFIER_ENDINGS = splitWords(
+  '番号, 品番, 型番, 4桁, 末尾, コード, last 4, last four, number, ending in, ending, code',
+);
 
 /** A long or hyphenated number after one of these is an identifier, as is any in a title. */
 export const CODE_WORDS =
   createWordSet(`invoice, estimate, quote, order, receipt, booking, account, acct,
   routing, tracking, no, 普通, 当座, 口座`);
+
+/** A line with one of these holds contact details, so none of its integers is an amount. */
+export const CONTACT_WORDS = createWordSet('tel, fax, address, 住所, 電話番号');
 
 export const ADDRESS_WORD = /[市区町村郡]/;
 
@@ -68,8 +72,11 @@ export const UNCOUNTED_WORDS =
 /** Words that put a following "total" or "average" inside a sentence. */
 export const DETERMINERS = createWordSet('the, a, an, in, on, this, that');
 
+/** Words that follow a division and not a date: 10/4 each. */
+export const QUOTIENT_WORDS = createWordSet('each, per, apiece, ずつ, くらい, ぐらい');
+
 const DATE_WORDS = createWordSet(
-  'due, date, dated, at, by, on, until, till, from, since, deadline, expires, paid',
+  '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, paid',
 );
 const DATE_WORD_ENDINGS = splitWords(
   '日, 日付, 期限, 納期, 締切, 締め切り, 予定, 予約, 出発, 到着, まで, から',

@@ -73,7 +73,7 @@ export const SUM_ENDINGS = SUM_SPELLINGS.flatMap(([kind, list]) =>
 );
 
 /** Keywords that stay keywords before "= amount". Any other name there is assigned. */
-export const TYPED_TOTAL_NAMES = createWordSet('合計, 合計金額, 小計, 総合計, 計, total, subtotal');
+export const TYPED_TOTAL_NAME = /^(?:総?合計|合計金額|小?計)$|\b(?:sub)?total\b/;
 
 export const CONVERSION_WORDS = createSpellingTable([
   ['arrow', 'to, →, ⇒, ->, =>'],

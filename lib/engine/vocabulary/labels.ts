@@ -24,7 +24,7 @@ const RESTATEMENT_EXCEPTIONS = splitWords('うちわ, うちの, うちで, 対�
 /** Labels that restate the total only directly below it, as on a receipt. */
 const PAYMENT_WORDS =
   splitWords(`現金, 現計, クレジット, カード, 電子マネー, お支払, 支払, ご請求, 請求,
-  paypay, suica, cash, change, visa, mastercard, amex, debit, credit, paid, amount due, balance due`);
+  paypay, suica, cash, change, card, contactless, apple pay, google pay, visa, mastercard, amex, debit, credit, paid, amount due, balance due`);
 
 export function hasDiscountWord(label: string): boolean {
   return DISCOUNT_WORDS.some((word) => label.includes(word));

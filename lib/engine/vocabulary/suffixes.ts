@@ -14,7 +14,8 @@ const ENGLISH_COUNTERS = `person, adult, child, kid, guest, head, night, month, 
 /** Counters that cannot name a rate. Other regular plurals are recognized by their ending. */
 const OTHER_COUNTERS = `people, ppl, pax, children, guests, nights, months, years, items, units,
   pieces, pcs, sheets, pages, words, copies, points, pts, steps, gallons, calories, kcal, ct, count, p,
-  mpg, mph, kwh, gb, degrees, ℃, ℉, °c, °f, °, ', "`;
+  mpg, mph, kwh, kw, watt, watts, volt, volts, amp, amps, mah, mb, gb, tb, mbps, gbps, psi, btu, hp,
+  lumen, lumens, awg, gauge, grit, ply, mil, cu ft, cu yd, sq m, sq yd, sq in, lin ft, linear ft, square feet, cubic, degrees, ℃, ℉, °c, °f, °, ', "`;
 
 /** Nouns that contain a price without stating one, such as 100円ショップ and 500円玉. */
 const PRICE_NOUNS = '円ショップ, 円均一, 円玉, 円札, 円硬貨, 円切手, 円カット, 円寿司';

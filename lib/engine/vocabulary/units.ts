@@ -58,9 +58,10 @@ export const UNIT_BY_SYMBOL: Record<string, Unit> = Object.fromEntries(
   UNIT_SPELLINGS.map(([unit]) => [unit.symbol, unit]),
 );
 
-/** Unit names after "to" or a slash. Directly after a number, 日 and 週 are counters instead. */
+/** Unit names after "to" or a slash. Directly after a number, 時, 日 and 週 are not units. */
 export const TARGET_UNITS = createSpellingTable([
   ...UNIT_SPELLINGS,
+  [UNIT_BY_SYMBOL.h, '時'],
   [UNIT_BY_SYMBOL.day, '日'],
   [UNIT_BY_SYMBOL.week, '週'],
 ]);

@@ -1,0 +1,55 @@
+import { isUpperCaseAt, type NormalizedLine } from '../normalize';
+import type { Token } from '../tokenize/token';
+import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
+import { hasWordBefore, type Run } from './splitRuns';
+import { areTouching, hasCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
+
+/** The 0.38 of ゲルペン0.38 is not a yen price, and 1.5 is not a dollar price. */
+function couldBePrice({ tokens }: Run, selected: Run): boolean {
+  if (tokens.length > 1)
+    return (
+      tokens.some(isPrice) && tokens.every((token) => token.text !== '/' && token.text !== 'x')
+    );
+  const { value } = tokens[0];
+  if (!value || value.isPercent) return value !== null;
+  const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
+  if (isYen) return value.amount.isInteger() && value.amount.gte(10);
+  return value.amount.isInteger() || hasCents(tokens[0]);
+}
+
+/** "RTX 4060 Ti", "sheets 400 thread count". A second item has a plain label of one word. */
+function isInsideEnglishName(line: NormalizedLine, wordBefore: Token, textAfter: Token[]): boolean {
+  const label = textAfter.filter((token) => token.text !== ',' && token.text !== 'and');
+  const followsAcronym = isUpperCaseAt(line, wordBefore.start + 1);
+  return (
+    followsAcronym ||
+    label.length !== 1 ||
+    PREPOSITIONS.has(label[0].text) ||
+    label[0].text.endsWith('ed')
+  );
+}
+
+/** In "ピアノ25の練習曲 880円" the number touches its words, and the price does not. */
+function isInsideJapaneseName(number: Token, { tokens, textBefore }: Run): boolean {
+  return (
+    areTouching(number, textBefore[0]) &&
+    textBefore[0].kind === 'word' &&
+    !areTouching(textBefore[textBefore.length - 1], tokens[0])
+  );
+}
+
+/** Whether the unmarked `run` is an item of its own, like パン 150 beside 牛乳 200円. */
+export function isSecondItem(
+  line: NormalizedLine,
+  run: Run,
+  nextRun: Run | undefined,
+  selected: Run,
+): boolean {
+  if (!hasWordBefore(run) || !hasWordBefore(selected) || !couldBePrice(run, selected)) return false;
+  const wordBefore = run.textBefore[run.textBefore.length - 1];
+  if (QUALIFIER_WORDS.has(wordBefore.text)) return false;
+  if (!nextRun || run.tokens.length > 1 || !isInteger(run.tokens[0])) return true;
+  return isEnglishWord(wordBefore)
+    ? !isInsideEnglishName(line, wordBefore, nextRun.textBefore)
+    : !isInsideJapaneseName(run.tokens[0], nextRun);
+}

@@ -1,0 +1,169 @@
+import { getResultText, getResultTexts } from '@/test/support/engineResults';
+
+describe('text that holds digits', () => {
+  it.each(['※ 300円', '// 1 + 2', '# Plan 2', '======'])(
+    'ignores comments, headings and rules: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it.each([
+    ['①100', '100'],
+    ['2. 牛乳 200', '200'],
+    ['3) 500', '500'],
+    ['- [x] milk 3.49', '3.49'],
+    ['- 700円 ランチ', '700'],
+  ])('ignores a list marker: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('reads a leading dash without a word as a minus', () => {
+    expect(getResultText('- 700')).toBe('-700');
+  });
+
+  it.each([
+    '2027/3/15',
+    '3月15日',
+    '3/15(月)',
+    'March 15, 2027',
+    'June 11-13',
+    '納期 2/4',
+    'Pay period 9/6 - 9/12',
+  ])('ignores dates: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
+
+  it.each([
+    ['3/4 ランチ 880', '880'],
+    ['3/4 - Lunch $12', '12'],
+  ])('ignores a leading month/day before a label: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('reads a month/day alone as a division', () => {
+    expect(getResultText('3/4')).toBe('0.75');
+  });
+
+  it.each(['18:30', '3:00 pm', '19時30分 集合'])('ignores clock times: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
+
+  it('refuses a clock time as an operand', () => {
+    expect(getResultText('1200円 × 7:30 + 500')).toBe('?syntax');
+  });
+
+  it.each([
+    '03-0000-0000',
+    '〒100-0001',
+    'https://example.com/a/12',
+    '中央区1-12-8',
+    '14 Elm Street',
+  ])('ignores contact details: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
+
+  it.each(['No.12-3', '#240', 'Day 2', 'I-90', '7UP', '注文番号 250-1234', 'Card ending in 4417'])(
+    'ignores identifiers: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it.each(['卵 6個', '3日目', '180℃', '3 eggs', '100円ショップ'])(
+    'ignores counts outside arithmetic: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it.each(['2〜3個', 'Bake 10-15 min', '1-2 limes'])('ignores ranges of counts: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
+
+  it.each(['table for 5', 'Flat 3 bills', '10% deposit due on signing'])(
+    'ignores numbers inside an English sentence: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it.each([
+    ['Paid 50 for gas', '50'],
+    ['Rent 1200 due Friday', '1,200'],
+    ['約500くらい', '500'],
+  ])('keeps an amount among words: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['9,600円÷4人', '2,400'],
+    ['3 apples × 120', '360'],
+  ])('skips a counter inside arithmetic: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('refuses to add a count to money', () => {
+    expect(getResultText('ランチ 900円 + ドリンク1杯')).toBe('?syntax');
+  });
+
+  it.each([
+    ['卵 240 + パン 150', '390'],
+    ['1000円 + 2次会 3000円', '4,000'],
+  ])('skips a label before an operand: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['パン+牛乳 350円', '350'],
+    ['東京-大阪 14,000円', '14,000'],
+    ['Uber - airport - $35', '35'],
+    ['Disney+ 990', '990'],
+  ])('ignores operators that join the words of a label: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['Rice - $6.49', '6.49'],
+    ['牛乳 1L - 228円', '228'],
+  ])('reads a spaced dash before money as a separator: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('keeps the minus after a discount word', () => {
+    expect(getResultText('Coupon - $2')).toBe('-2');
+  });
+
+  it.each([
+    ['2,480円(税込)', '2,480'],
+    ['宿 9,000円(4,500円×2)', '9,000'],
+    ['198円(100g)×3', '594'],
+  ])('ignores a remark: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['昼(700+300)×2', '2,000'],
+    ['昼 (700+300)', '1,000'],
+  ])('calculates parentheses that are not a remark: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['15 + 25 =', '40'],
+    ['400×3=1,000円', '1,200'],
+    ['Coupon -$1.50 = -1.5', '-1.5'],
+  ])('ignores a typed answer: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+});
+
+describe('titles', () => {
+  it('ignores a month/day on the first line', () => {
+    expect(getResultTexts(['買い物 3/4', '300'])).toEqual(['', '300']);
+  });
+
+  it('ignores a year on the first line only', () => {
+    expect(getResultTexts(['Budget 2028', 'Lunch 2028'])).toEqual(['', '2,028']);
+  });
+});

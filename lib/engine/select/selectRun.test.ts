@@ -1,0 +1,56 @@
+import { getResultText } from '@/test/support/engineResults';
+
+describe('expression selection', () => {
+  it.each([
+    ['鶏もも 450g 620円', '620'],
+    ['Dinner for 14 $320', '320'],
+  ])('prefers a marked amount: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('prefers a plain number to a quantity', () => {
+    expect(getResultText('鶏もも 450g 620')).toBe('620');
+  });
+
+  it.each([
+    ['ビール×3 1500', '1,500'],
+    ['2x Latte $9.00', '9'],
+    ['2% milk 3.79', '3.79'],
+    ['BEEF 85/15 7.86', '7.86'],
+  ])('prefers a price to a count in the label: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['RTX 4060 Ti $380', '380'],
+    ['ゲルペン0.38 黒 120円', '120'],
+    ['タイヤ 155/65R14 6,000円×4本', '24,000'],
+  ])('accepts a number inside a product name: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each(['300 400', '砂糖 100g 塩 5g', '1ドル = 150円'])(
+    'refuses two amounts of equal rank: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('?syntax');
+    },
+  );
+
+  it.each(['卵 240 パン 150円', '卵240パン150', 'bread 3 milk $2'])(
+    'refuses two items: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('?syntax');
+    },
+  );
+
+  it.each(['1、200円', '1 000円', '4時間30', '1 1/2 cups'])(
+    'refuses a number typed in pieces: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('?syntax');
+    },
+  );
+
+  it('refuses a range of prices', () => {
+    expect(getResultText('1000〜2000円')).toBe('?syntax');
+  });
+});
