@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useCalculationSettings } from '@/context/StoresContext';
 import { formatAmount } from '@/lib/engine';
+import { getTotalSettingsKey } from '@/lib/notes/noteChanges';
 import { getNotePreview, getNoteTotal } from '@/lib/notes/noteSummary';
 import type { MatchingLine } from '@/lib/notes/searchNotes';
 import type { Note } from '@/lib/storage/recordSchemas';
@@ -21,7 +22,9 @@ type Props = TouchableProps & {
 
 export function NoteCard({ note, dateText, matchingLine, ...touchableProps }: Props): ReactElement {
   const settings = useCalculationSettings();
-  const total = getNoteTotal(note);
+  // After a change of settings, totals are recomputed in the background.
+  const isTotalStale = note.totalSettingsKey !== getTotalSettingsKey(settings);
+  const total = isTotalStale ? null : getNoteTotal(note);
   const labelParts = [
     note.title,
     total && formatAmount(total, settings),
@@ -39,6 +42,11 @@ export function NoteCard({ note, dateText, matchingLine, ...touchableProps }: Pr
           <AppText variant="cardTitle" numberOfLines={1} style={styles.text}>
             {note.title}
           </AppText>
+          {isTotalStale && (
+            <AppText variant="headline" color="mutedText">
+              …
+            </AppText>
+          )}
           {total && (
             <AmountText amount={total} variant="headline" color="accent" style={styles.total} />
           )}

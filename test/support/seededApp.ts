@@ -14,7 +14,7 @@ export async function createSeededStorage({ notes = [], templates = [], settings
       typeof note === 'string' ? buildNewNote(note) : { ...buildNewNote(note.body), ...note },
     ),
   );
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceTime(1000);
   await app.stores.flushWrites();
   return createFakeStorage(app.storage.rows);
 }
@@ -24,4 +24,8 @@ export async function renderSeededApp(content) {
   const services = await renderApp({ storage: await createSeededStorage(content) });
   await advanceTime(1000);
   return services;
+}
+
+export function getStoredText(storage) {
+  return [...storage.rows.values()].join();
 }

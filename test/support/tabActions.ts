@@ -19,7 +19,7 @@ export async function submitField(label, text) {
   await pressButton('Save');
 }
 
-/** Returns the cards whose note has `title`, in list order. */
+/** Returns the cards whose note has `title`. */
 export function queryNoteCards(title) {
   return screen.queryAllByRole('button', { name: new RegExp(`^${title},`) });
 }
@@ -33,7 +33,7 @@ export async function swipeNoteCard(title, direction) {
   await advanceTime();
 }
 
-/** Returns the texts that match `pattern`, from the top of the screen down. */
+/** Returns the texts that match `pattern`, in the order of the element tree. */
 export function getVisibleTexts(pattern) {
   return screen.queryAllByText(pattern).map(getTextContent);
 }
