@@ -3,12 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { IconName } from '@/components/ui/Icon';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { MAX_CHROME_FONT_SCALE, RADIUS, SPACE } from '@/constants/theme';
+import { type ColorName, MAX_CHROME_FONT_SCALE, RADIUS, SPACE } from '@/constants/theme';
 import { useEntitlementState } from '@/context/MonetizationContext';
 import { defineStyles } from '@/context/PaletteContext';
+import type { EntitlementState } from '@/lib/stores/entitlementStore';
 
 import { useStorePrice } from './useStorePrice';
+
+function getStatusIcon(status: EntitlementState['purchaseStatus'] | 'loadingPrice'): {
+  icon: IconName;
+  iconColor: ColorName;
+} {
+  switch (status) {
+    case 'pending':
+      return { icon: 'time-outline', iconColor: 'warning' };
+    case 'unavailable':
+      return { icon: 'cloud-offline-outline', iconColor: 'warning' };
+    case 'refused':
+      return { icon: 'alert-circle-outline', iconColor: 'error' };
+    default:
+      return { icon: 'sparkles-outline', iconColor: 'success' };
+  }
+}
 
 export function PurchaseRow(): ReactElement {
   const { t } = useTranslation();
@@ -21,8 +39,7 @@ export function PurchaseRow(): ReactElement {
 
   return (
     <SettingsRow
-      icon={status === 'pending' ? 'time-outline' : 'sparkles-outline'}
-      iconColor={status === 'pending' ? 'warning' : 'success'}
+      {...getStatusIcon(status)}
       title={t('ads.purchase.title')}
       description={t(`ads.purchase.${status}`)}
       isBusy={status === 'loadingPrice' || status === 'buying'}
@@ -35,7 +52,7 @@ export function PurchaseRow(): ReactElement {
             color="accent"
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           >
-            {price ?? t('common.retry')}
+            {price ?? t('ads.purchase.retry')}
           </AppText>
         </View>
       }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { createEmitter } from '@/lib/createEmitter';
 
 import type { AdService, BannerLoadResult } from './AdService';
@@ -6,6 +8,9 @@ import { getTrackingStatus, openTrackingSettings, requestTracking } from './syst
 
 /** Serves banners from the publisher's `endpoint`, whose contract is in docs/release.md. */
 export function createEndpointAdService(endpoint: string): AdService {
+  if (!z.url().safeParse(endpoint).success) {
+    throw new Error(`EXPO_PUBLIC_AD_ENDPOINT must be an absolute URL; received "${endpoint}".`);
+  }
   const loadResults = createEmitter<BannerLoadResult>();
   return {
     showBanner(personalised) {

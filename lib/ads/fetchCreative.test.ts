@@ -25,6 +25,13 @@ it('appends the personalised flag to the query string of the endpoint', async ()
   expect(server.requests[0].url).toBe('/banner?slot=editor&personalised=true');
 });
 
+// Node's fetch has no cookie jar, so only the option shows what a phone would send.
+it('tells fetch to omit cookies', async () => {
+  const fetchSpy = jest.spyOn(global, 'fetch');
+  await fetchCreative(server.endpoint, false);
+  expect(fetchSpy.mock.lastCall[1].credentials).toBe('omit');
+});
+
 it.each([
   ['an http link', { link: 'http://example.com/' }],
   ['a link with an app scheme', { link: 'kazunote://settings' }],

@@ -8,6 +8,7 @@ export const ads = {
   adFreeBuild: { title: 'No ads', description: 'This version of Kazunote has no ads.' },
   purchase: {
     title: 'Remove ads',
+    retry: 'Retry',
     idle: 'Pay once. No subscription.',
     loadingPrice: 'Checking the price…',
     buying: 'Waiting for the store…',

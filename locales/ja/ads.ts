@@ -8,6 +8,7 @@ export const ads = {
   adFreeBuild: { title: '広告なし', description: 'このバージョンに広告はありません' },
   purchase: {
     title: '広告を非表示',
+    retry: '再試行',
     idle: '買い切り・月額料金なし',
     loadingPrice: '価格を確認中…',
     buying: '購入手続き中…',

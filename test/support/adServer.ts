@@ -10,7 +10,7 @@ export async function startAdServer() {
     const { method, url, headers } = request;
     adServer.requests.push({ method, url, headers, body: await text(request) });
     if (!adServer.response) return;
-    response.writeHead(adServer.response.status, { 'Set-Cookie': 'visitor=1' });
+    response.writeHead(adServer.response.status);
     response.end(adServer.response.body);
   });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
