@@ -55,6 +55,8 @@ const useStyles = defineStyles((palette) => ({
     maxWidth: 420,
     alignSelf: 'center',
     borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
   },
   content: { gap: SPACE.md, padding: 20 },

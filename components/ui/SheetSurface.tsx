@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { defineStyles } from '@/context/PaletteContext';
+import { useToastStore } from '@/context/ToastContext';
 import { useHardwareBack } from '@/context/useHardwareBack';
 
 import { AppText } from './AppText';
@@ -35,10 +36,13 @@ export function SheetSurface({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const toastStore = useToastStore();
   const { sheetStyle, scrimStyle, dragGesture, dismissSheet } = useSheetMotion(onDismiss);
 
   useHardwareBack(dismissSheet);
   useEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => toastStore.setState({ toast: null }), [toastStore]);
 
   return (
     <View
