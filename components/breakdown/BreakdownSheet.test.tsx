@@ -68,6 +68,12 @@ describe('bill splitter', () => {
     expect(getVisibleTexts(/^(Left over.*|33.34)$/)).toEqual(['Left over 0.02', '33.34']);
   });
 
+  it('starts with the head count that the note defines', async () => {
+    await openBreakdown('Meal 9,000円\n人数 = 3');
+
+    expect(screen.getByText('3,000')).toBeOnTheScreen();
+  });
+
   it('takes no fewer than two people', async () => {
     await openBreakdown(PARTY_NOTE);
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { STORAGE_KEYS } from '@/lib/storage/storageKeys';
 import { advanceTime, pressButton, renderApp } from '@/test/support/renderApp';
 import { createSeededStorage, renderSeededApp } from '@/test/support/seededApp';
 import { getNoteCard, getVisibleTexts } from '@/test/support/tabActions';
@@ -53,6 +54,18 @@ describe('list', () => {
     await renderSeededApp({ notes: [createDatedNote('Memo', localTime)], settings: { language } });
 
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
+  it('shows no total while it cannot be checked against the stored tax rate', async () => {
+    const settings = { taxRate: '0.2' };
+    const storage = await createSeededStorage({ notes: ['Pan\n1,000 +tax'], settings });
+    storage.beforeCall = ({ keys }) => {
+      if (keys.includes(STORAGE_KEYS.settings)) throw new Error('Simulated settings read failure.');
+    };
+
+    await renderApp({ storage });
+
+    expect(getVisibleTexts(/^(1,200|…)$/)).toEqual(['…']);
   });
 
   it('renders only about a screenful of 10,000 notes', async () => {

@@ -39,7 +39,7 @@ export function NoteCard({ note, dateText, matchingLine, ...touchableProps }: Pr
         style={styles.content}
       >
         <View style={styles.row}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.text}>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
             {note.title}
           </AppText>
           {isTotalStale && (

@@ -60,6 +60,14 @@ describe('a swipe to the left', () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   });
 
+  it('clears its toast when a sheet opens', async () => {
+    await pressButton('Delete');
+
+    await pressButton('New note');
+
+    expect(screen.queryByText('Note deleted')).toBeNull();
+  });
+
   it('restores the note on Undo', async () => {
     await pressButton('Delete');
 

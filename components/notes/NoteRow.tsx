@@ -35,19 +35,21 @@ export const NoteRow = memo(function NoteRow({
         onSwipe: handlers.delete,
       }}
     >
-      <NoteCard
-        note={note}
-        dateText={dateText}
-        matchingLine={getMatchingLine(note, query)}
-        onPress={() => openNote(note.id)}
-        onLongPress={handlers.duplicate}
-        accessibilityActions={[
-          { name: 'pin', label: pinLabel },
-          { name: 'duplicate', label: t('notes.duplicate') },
-          { name: 'delete', label: t('common.delete') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => handlers[nativeEvent.actionName]?.()}
-      />
+      {(isSwiping) => (
+        <NoteCard
+          note={note}
+          dateText={dateText}
+          matchingLine={getMatchingLine(note, query)}
+          onPress={isSwiping ? undefined : () => openNote(note.id)}
+          onLongPress={isSwiping ? undefined : handlers.duplicate}
+          accessibilityActions={[
+            { name: 'pin', label: pinLabel },
+            { name: 'duplicate', label: t('notes.duplicate') },
+            { name: 'delete', label: t('common.delete') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) => handlers[nativeEvent.actionName]?.()}
+        />
+      )}
     </SwipeableRow>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -13,6 +13,7 @@ export function SearchField({ query, onChangeQuery }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <TextInput
@@ -24,7 +25,9 @@ export function SearchField({ query, onChangeQuery }: Props): ReactElement {
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={onChangeQuery}
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { outlineWidth: isFocused ? 2 : 0 }]}
       />
       <View style={[styles.adornment, styles.searchIcon]}>
         <Icon name="search-outline" size={18} color="mutedText" />
@@ -52,6 +55,9 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: palette.border,
+    outlineStyle: 'solid',
+    outlineOffset: -2,
+    outlineColor: palette.accent,
     backgroundColor: palette.card,
     color: palette.text,
     fontFamily: FONT_FAMILY,

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -13,11 +13,17 @@ import { usePalette } from '@/context/PaletteContext';
 
 type SwipeAction = { label: string; icon: IconName; color: ColorName; onSwipe: () => void };
 
-type Props = { leadingAction: SwipeAction; trailingAction: SwipeAction; children: ReactNode };
+type Props = {
+  leadingAction: SwipeAction;
+  trailingAction: SwipeAction;
+  /** `isSwiping` holds from the start of a drag until the row has closed. */
+  children: (isSwiping: boolean) => ReactNode;
+};
 
 /** A swipe runs its action and the row closes again, so a recycled row holds no state. */
 export function SwipeableRow({ leadingAction, trailingAction, children }: Props): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function runAction(direction: SwipeDirection): void {
     swipeableRef.current?.close();
@@ -30,11 +36,13 @@ export function SwipeableRow({ leadingAction, trailingAction, children }: Props)
       overshootFriction={6}
       renderLeftActions={() => <ActionTile {...leadingAction} />}
       renderRightActions={() => <ActionTile {...trailingAction} />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={runAction}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useStores } from '@/context/StoresContext';
 import { useShowToast } from '@/context/ToastContext';
@@ -21,7 +22,11 @@ export function useNoteActions(): NoteActions {
   const triggerHaptic = useHapticFeedback();
 
   return {
-    openNote: (id) => router.navigate(`/note/${id}`),
+    openNote(id) {
+      // The search field's keyboard would stay open above the editor.
+      Keyboard.dismiss();
+      router.navigate(`/note/${id}`);
+    },
 
     openNewNote: (body) => router.push(`/note/${store.getState().createNote(body).id}`),
 

@@ -10,9 +10,9 @@ import { SettingsSection } from '@/components/ui/SettingsSection';
 import type { RestorePreview } from '@/lib/export/backup';
 
 const CHANGE_ROWS = [
-  { field: 'noteCount', icon: 'document-text-outline', iconColor: 'accent' },
-  { field: 'templateCount', icon: 'copy-outline', iconColor: 'success' },
-  { field: 'settingCount', icon: 'settings-outline', iconColor: 'warning' },
+  { name: 'notes', field: 'noteCount', icon: 'document-text-outline', iconColor: 'accent' },
+  { name: 'templates', field: 'templateCount', icon: 'copy-outline', iconColor: 'success' },
+  { name: 'settings', field: 'settingCount', icon: 'settings-outline', iconColor: 'warning' },
 ] as const;
 
 type Props = { preview: RestorePreview; onConfirm: () => void; onDismiss: () => void };
@@ -41,11 +41,14 @@ export function RestorePreviewDialog({ preview, onConfirm, onDismiss }: Props): 
         onDismiss={onDismiss}
       >
         <SettingsSection>
-          {rows.map(({ field, ...iconProps }) => (
+          {rows.map(({ name, field, ...iconProps }) => (
             <SettingsRow
               key={field}
               {...iconProps}
-              title={t(`data.preview.${field}`, { count: preview[field] })}
+              title={t(`${name}.title`)}
+              value={t(name === 'settings' ? 'data.preview.changed' : 'data.preview.added', {
+                itemCount: preview[field],
+              })}
             />
           ))}
         </SettingsSection>

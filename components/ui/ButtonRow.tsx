@@ -18,5 +18,5 @@ export function ButtonRow({ buttons }: { buttons: ComponentProps<typeof Button>[
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: SPACE.md },
 });

@@ -10,6 +10,7 @@ import { defineStyles } from '@/context/PaletteContext';
 import { AppText } from './AppText';
 import type { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { useToastDismissal } from './useToastDismissal';
 
 export type DialogAction = ComponentProps<typeof Button>;
 
@@ -19,6 +20,7 @@ type Props = { title: string; children: ReactNode; actions: DialogAction[]; onDi
 export function DialogSurface({ title, children, actions, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useToastDismissal();
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View style={styles.viewport}>

@@ -7,11 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { defineStyles } from '@/context/PaletteContext';
-import { useToastStore } from '@/context/ToastContext';
 import { useHardwareBack } from '@/context/useHardwareBack';
 
 import { AppText } from './AppText';
 import { useSheetMotion } from './useSheetMotion';
+import { useToastDismissal } from './useToastDismissal';
 
 export type SheetProps = {
   title: string;
@@ -36,13 +36,11 @@ export function SheetSurface({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toastStore = useToastStore();
   const { sheetStyle, scrimStyle, dragGesture, dismissSheet } = useSheetMotion(onDismiss);
 
   useHardwareBack(dismissSheet);
   useEffect(() => Keyboard.dismiss(), []);
-  // An earlier toast would cover the sheet's buttons.
-  useEffect(() => toastStore.setState({ toast: null }), [toastStore]);
+  useToastDismissal();
 
   return (
     <View

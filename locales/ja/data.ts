@@ -16,9 +16,8 @@ export const data = {
   },
   preview: {
     title: '復元しますか？',
-    noteCount_other: 'ノートを{{count}}件追加',
-    templateCount_other: 'テンプレートを{{count}}件追加',
-    settingCount_other: '設定を{{count}}件変更',
+    added: '{{itemCount, number}}件追加',
+    changed: '{{itemCount, number}}件変更',
     message: '今あるデータは消えません。内容が異なるノートは両方残します。',
     confirm: '復元',
     noChangeTitle: '追加するものはありません',

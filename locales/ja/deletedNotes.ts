@@ -1,6 +1,6 @@
 export const deletedNotes = {
   title: '最近削除したノート',
-  retention: '削除したノートは{{dayCount}}日間残ります。',
+  retention: '削除後{{dayCount}}日間は復元できます。',
   emptyTitle: '削除したノートはありません',
   remainingDays_other: 'あと{{count}}日',
   restore: '復元',
