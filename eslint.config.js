@@ -21,7 +21,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       'import/order': [
         'error',

@@ -4,7 +4,7 @@ import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 import { hasWordBefore, type Run } from './splitRuns';
 import { areTouching, hasCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
 
-/** The 0.38 of ゲルペン0.38 is not a yen price, and 1.5 is not a dollar price. */
+/** The 0.38 of ゲルペン0.38 is not a yen price, and beside $9.89 neither 1.5 nor 451 is a price. */
 function couldBePrice({ tokens }: Run, selected: Run): boolean {
   if (tokens.length > 1)
     return (
@@ -14,15 +14,19 @@ function couldBePrice({ tokens }: Run, selected: Run): boolean {
   if (!value || value.isPercent) return value !== null;
   const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
   if (isYen) return value.amount.isInteger() && value.amount.gte(10);
-  return value.amount.isInteger() || hasCents(tokens[0]);
+  return (
+    hasCents(tokens[0]) ||
+    (value.amount.isInteger() && (value.amount.lt(100) || !selected.tokens.some(hasCents)))
+  );
 }
 
 /** "RTX 4060 Ti", "sheets 400 thread count". A second item has a plain label of one word. */
 function isInsideEnglishName(line: NormalizedLine, wordBefore: Token, textAfter: Token[]): boolean {
   const label = textAfter.filter((token) => token.text !== ',' && token.text !== 'and');
-  const followsAcronym = isUpperCaseAt(line, wordBefore.start + 1);
+  // A capital that does not start the line marks a proper name.
+  const isProperName = isUpperCaseAt(line, Math.max(wordBefore.start, 1));
   return (
-    followsAcronym ||
+    isProperName ||
     label.length !== 1 ||
     PREPOSITIONS.has(label[0].text) ||
     label[0].text.endsWith('ed')

@@ -1,23 +1,30 @@
 import { createToken, type LineContext, type Token } from '../tokenize/token';
 import { addValues } from '../values/arithmetic';
-import { SUBUNIT_BY_SYMBOL } from '../vocabulary/units';
+import type { Value } from '../values/value';
+import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 
 /** A token that replaces the first `tokenCount` tokens. */
 type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
 
+/** Returns `part` if it continues a quantity in `unit`. After hours, m means minutes. */
+function readSubunit(unit: Unit | null, { value }: Token): Value | null {
+  if (!unit || !value?.unit) return null;
+  if (unit.symbol === 'h' && value.unit.symbol === 'm')
+    return { ...value, unit: UNIT_BY_SYMBOL.min };
+  return SUBUNIT_BY_SYMBOL[unit.symbol] === value.unit.symbol ? value : null;
+}
+
 /** 5 ft 10 in, 4時間30分. */
-function joinQuantities([first, ...rest]: Token[]): Join | null {
-  if (!isQuantity(first) || !first.value || first.text.includes(':')) return null;
-  let { value } = first;
-  let { unit } = value;
+function joinQuantities(tokens: Token[]): Join | null {
+  let { value } = tokens[0];
+  if (!value || tokens[0].text.includes(':')) return null;
   let tokenCount = 1;
-  for (const part of rest) {
-    if (!unit || !part.value?.unit || SUBUNIT_BY_SYMBOL[unit.symbol] !== part.value.unit.symbol)
-      break;
-    value = addValues(value, part.value);
-    unit = part.value.unit;
+  let part = readSubunit(value.unit, tokens[1]);
+  while (part) {
+    value = addValues(value, part);
     tokenCount++;
+    part = tokenCount < tokens.length ? readSubunit(part.unit, tokens[tokenCount]) : null;
   }
   return tokenCount > 1 ? { kind: 'amount', value, tokenCount } : null;
 }

@@ -1,3 +1,4 @@
+import { isHiragana } from '../tokenize/characters';
 import { setKind, type Token } from '../tokenize/token';
 import { PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
 import { hasDiscountWord } from '../vocabulary/labels';
@@ -5,6 +6,7 @@ import {
   areTouching,
   findArithmeticNeighbor,
   isInteger,
+  isMoney,
   isPercent,
   isPrice,
   isQuantity,
@@ -52,7 +54,14 @@ function isCount(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (!isInteger(token))
     return isEmbeddedQuantity(tokens, index) || isDescriptivePercent(tokens, index);
-  return LEADING_ZERO.test(token.text) || (isInteger(token, 2) && countsNoun(tokens, index));
+  // A digit that touches a particle is inside a Japanese sentence: 5のつく日.
+  const touchesWord =
+    areTouching(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);
+  return (
+    LEADING_ZERO.test(token.text) ||
+    (isInteger(token, 1) && touchesWord) ||
+    (isInteger(token, 2) && countsNoun(tokens, index))
+  );
 }
 
 /** Marks numbers that are amounts only inside arithmetic, such as counts of a noun and 0042. */
@@ -71,7 +80,7 @@ function isInsideArithmetic(tokens: Token[], index: number): boolean {
   const right = findArithmeticNeighbor(tokens, index, 1);
   // In "198円 + 卵 10個入り 268円" the count belongs to the label of the second term.
   if ((left?.kind === 'plus' || left?.kind === 'minus') && isPrice(right)) {
-    return !tokens.slice(0, index).some(isPrice);
+    return !tokens.slice(0, index).some(isMoney(right) ? isMoney : isPrice);
   }
   if (expectsOperand(left) && left?.kind !== 'discount') return true;
   return (right?.position === 'infix' && right.kind !== 'discount') || right?.kind === 'conversion';

@@ -28,9 +28,15 @@ function startsDateRange(line: LineContext, tokens: Token[], index: number): boo
   return [0, 1, -11].includes(Number(tokens[secondIndex].text) - Number(tokens[index].text));
 }
 
-function isTitle(line: LineContext, otherTokens: Token[]): boolean {
-  const isLabelToken = ({ position, kind, text }: Token): boolean =>
-    position === 'text' || kind === 'count' || kind === 'of' || text === '-';
+/** Operators may join the words of a title, but none may touch its date. */
+function isTitle(line: LineContext, before: Token[], after: Token[]): boolean {
+  const otherTokens = [...before, ...after];
+  const isOperand = [before.at(-1), after[0]].some(
+    (token) => token?.position === 'infix' && !'-の'.includes(token.text),
+  );
+  if (isOperand) return false;
+  const isLabelToken = ({ position, kind }: Token): boolean =>
+    position === 'text' || position === 'infix' || kind === 'count';
   return line.isFirstLine && otherTokens.some(isWordLike) && otherTokens.every(isLabelToken);
 }
 
@@ -67,7 +73,7 @@ function isDate(line: LineContext, candidate: Candidate): boolean {
   const weekdays = [before.at(-1), after[after[0]?.kind === 'open' ? 1 : 0]];
   if (weekdays.some((token) => token && WEEKDAYS.has(token.text))) return true;
   if (continuesArithmetic(after)) return false;
-  if (before.length > 0) return isTitle(line, [...before, ...after]) || isLabelledDate(candidate);
+  if (before.length > 0) return isTitle(line, before, after) || isLabelledDate(candidate);
   const next: Neighbor = after[0];
   const precedesLabel = next?.position === 'text' || next?.position === 'infix' || isWordLike(next);
   return precedesLabel || date[2].kind !== 'amount';
@@ -80,10 +86,7 @@ export function markDates(line: LineContext, tokens: Token[]): void {
     if (
       line.isFirstLine &&
       TITLE_YEAR.test(token.text) &&
-      isTitle(
-        line,
-        tokens.filter((other) => other !== token),
-      )
+      isTitle(line, tokens.slice(0, index), tokens.slice(index + 1))
     ) {
       setKind(token, 'literal');
     }

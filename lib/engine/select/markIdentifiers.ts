@@ -8,9 +8,11 @@ import {
   IDENTIFIER_WORDS,
   OPENING_HOURS_WORDS,
   ORDINAL_WORDS,
+  ROOM_WORDS,
   YEAR_LEADING_WORDS,
 } from '../vocabulary/contextWords';
-import { areTouching, isCalculated, isInteger, isQuantity, type Neighbor } from './tokenQueries';
+import { isCalculated } from './isCalculated';
+import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
 
 const MIN_CODE_LENGTH = 7;
 const YEAR = /^(?:19|20)\d\d$/;
@@ -41,6 +43,7 @@ function isIdentifier(line: LineContext, tokens: Token[], index: number): boolea
   if (!isInteger(number)) return false;
   if (isCode(line, word, number, tokens[index + 1])) return true;
   if (separator === ':' || isCalculated(tokens, index)) return false;
+  if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
   // The last word of a title may end in digits: スキー旅行 白馬47.
   if (line.isFirstLine && index > 1 && isInteger(number, 2) && areTouching(word, number))
     return true;

@@ -4,7 +4,9 @@ import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from './tokenQuer
 const LABEL_OPERATORS = new Set(['+', '-', '/']);
 
 function isWordOrLabelOperator(token: Token | undefined): boolean {
-  return token?.kind === 'word' || (token?.position === 'infix' && LABEL_OPERATORS.has(token.text));
+  return (
+    token?.position === 'text' || (token?.position === 'infix' && LABEL_OPERATORS.has(token.text))
+  );
 }
 
 /** Whether the terms of `chain` are labels of earlier lines, as in 家賃 + 食費. */
@@ -22,12 +24,12 @@ export function markLabelOperators(line: LineContext, tokens: Token[]): void {
     if (tokens[start].kind !== 'word') continue;
     let end = start;
     while (isWordOrLabelOperator(tokens[end])) end++;
-    while (tokens[end - 1].kind !== 'word') end--;
+    while (tokens[end - 1].position !== 'text') end--;
 
     const chain = tokens.slice(start, end);
     const left = findArithmeticNeighbor(tokens, start, -1);
     const right = findArithmeticNeighbor(tokens, end - 1, 1);
-    const operators = chain.filter((token) => token.kind !== 'word');
+    const operators = chain.filter((token) => token.position === 'infix');
     start = end;
     if (operators.length === 0 || left?.position === 'infix' || left?.position === 'prefix')
       continue;

@@ -5,7 +5,8 @@ import {
   PRICE_LEADING_WORDS,
   PRICE_TRAILING_WORDS,
 } from '../vocabulary/contextWords';
-import { isAmount, isCalculated, isEnglishWord, isInteger } from './tokenQueries';
+import { isCalculated } from './isCalculated';
+import { isAmount, isEnglishWord, isInteger } from './tokenQueries';
 
 /** Up to this number, an integer in a sentence is usually a count, an hour or a day. */
 const MAX_SMALL_NUMBER = 12;
@@ -31,7 +32,7 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   if (PRICE_TRAILING_WORDS.has(nextText) || (!isSmall && !isEnglishWord(tokens[index + 1]))) {
     return wordsBefore.length > 1 && wordCount > MAX_LONG_LABEL_WORD_COUNT;
   }
-  if (wordsBefore.length === 0) return wordCount > MAX_SHORT_LABEL_WORD_COUNT;
+  if (wordsBefore.length === 0 && wordCount === 1) return false;
   const isInProperName = wordsBefore.length > 1 && isUpperCaseAt(line, tokens[index - 1].start);
   return isSmall || isInProperName || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
 }

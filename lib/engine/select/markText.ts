@@ -10,6 +10,7 @@ import { markNames } from './markNames';
 import { markOperators } from './markOperators';
 import { markPhrases } from './markPhrases';
 import { markSentenceNumbers } from './markSentenceNumbers';
+import { markTimedPrice } from './markTimedPrice';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
 import { isAmount } from './tokenQueries';
@@ -24,12 +25,12 @@ export function markText(
   isAssignment: boolean,
 ): SumLabel | null {
   if (!isAssignment) markDates(line, tokens);
-  markIdentifiers(line, tokens);
   markCounts(tokens);
   joinAmounts(line, tokens);
   removeRemarks(line, tokens);
   markOperators(line, tokens);
   markPhrases(line, tokens);
+  markIdentifiers(line, tokens);
   if (!isAssignment) markSentenceNumbers(line, tokens);
   removeTypedAnswer(tokens);
   // The right side of an assignment has no label, so its dashes are operators and 4人 is a value.
@@ -37,5 +38,6 @@ export function markText(
   if (!isAssignment || tokens.some(isAmount)) markCountsOutsideArithmetic(tokens);
   if (!isAssignment) markLabelOperators(line, tokens);
   markNames(line, tokens, isAssignment);
+  markTimedPrice(tokens);
   return isAssignment ? null : extractSumLabel(tokens);
 }

@@ -20,7 +20,11 @@ function continuesRun(tokens: Token[], index: number): boolean {
 function replacesOperand(tokens: Token[], index: number): boolean {
   const next = tokens[index + 1];
   const isLast = !startsOperand(next) && next?.position !== 'text';
-  return tokens[index].kind === 'literal' && tokens[index - 1]?.position === 'infix' && isLast;
+  return (
+    tokens[index].kind === 'literal' &&
+    (tokens[index - 1]?.position === 'infix' || tokens[index - 1]?.kind === 'open') &&
+    isLast
+  );
 }
 
 /** Starts a new run wherever two operands meet outside parentheses. */

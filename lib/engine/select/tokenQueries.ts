@@ -100,17 +100,3 @@ export function joinTokenTexts(tokens: Token[]): string {
 export function isEnglishWord(token: Neighbor): boolean {
   return token !== undefined && isLatinLetter(token.text, 0);
 }
-
-/** Whether an operator takes the number at `index`. The dash of "Day 2 - $45" is not one. */
-export function isCalculated(tokens: Token[], index: number): boolean {
-  const left = findArithmeticNeighbor(tokens, index, -1);
-  const right = findArithmeticNeighbor(tokens, index, 1);
-  const isBetweenOperands =
-    (right?.text === '-' && isAmount(tokens[index + 2]) && !isMoney(tokens[index + 2])) ||
-    (left === tokens[index - 1] &&
-      left?.position === 'infix' &&
-      (endsOperand(tokens[index - 2]) || areTouching(left, tokens[index])));
-  const isOperator = (token: Neighbor): boolean =>
-    token?.position === 'infix' && !['-', 'at', 'of'].includes(token.text);
-  return isBetweenOperands || isOperator(left) || isOperator(right);
-}

@@ -1,22 +1,20 @@
-import { KEYWORDS } from '../vocabulary/keywords';
+import { SUM_WORDS } from '../vocabulary/keywords';
 import { hasDiscountWord } from '../vocabulary/labels';
-import { matchSpelling } from '../vocabulary/spellingTable';
 import { IDENTIFIER_TAIL, skipPattern } from './characters';
-import { isAssignedName, isSumKind, type LineContext } from './token';
+import { isAssignedName, type LineContext } from './token';
 
+const NUMBER = /^[\d,.]+$/;
 const YEN_AMOUNT = /-?[\d,.]+[千万]?円/y;
 
 function isOperandWord(line: LineContext, word: string): boolean {
-  const kind = matchSpelling(KEYWORDS, word, 0)?.meaning;
-  return isSumKind(kind) || kind === 'previous' || word === 'sqrt' || isAssignedName(line, word);
+  return SUM_WORDS.has(word) || word === 'prev' || isAssignedName(line, word);
 }
 
-/** Whether the hyphens between `parts` are minus signs: price-tax, coupon-50. */
+/** Whether the hyphens between `parts` are minus signs: price-tax, 5000-rent, coupon-50. */
 function isSubtraction(line: LineContext, parts: string[]): boolean {
   return (
     parts.some((part) => isOperandWord(line, part)) ||
-    parts.every((part) => line.getBindingKind(part)) ||
-    (hasDiscountWord(parts[0]) && /^\d/.test(parts[1]))
+    parts.every((part) => NUMBER.test(part) || hasDiscountWord(part) || line.getBindingKind(part))
   );
 }
 

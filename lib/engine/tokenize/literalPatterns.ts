@@ -29,14 +29,14 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   clockTime: `\\d{1,2}:\\d\\d(?::\\d\\d)?(?!\\d)(?: ?${MERIDIEM})?`,
   clockHour: `\\d{1,2} ?${MERIDIEM}`,
   japaneseClockTime: '\\d{1,2}時(?!間)(?:\\d{1,2}分|半)?',
-  domesticPhone: `0\\d{1,4}${HYPHEN}\\d{1,4}${HYPHEN}\\d{3,4}(?!\\d)`,
+  phoneOrCode: `0\\d{1,4}(?:${HYPHEN}\\d{1,8}){1,3}(?![\\d:])`,
   spacedPhone: '0\\d{1,4} (?:\\d{6}|\\d{3,4} \\d{3,4})(?![\\d.,])',
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
   zeroPaddedCode: '\\d{1,8}[-−/]0\\d[-/\\d]*',
   ratio: '\\d{1,2}(?::\\d{1,2})+(?![\\d.,])',
   nominalSize:
     '\\d{1,2}(?:x\\d{1,2}){1,2}(?="?[ -](?!x\\b|each|plus|minus|times)[a-z]| - [$€£])(?:[ -]in(?:ch)?\\b)?',
-  idiom: '(?:24/7|50/50)(?= [a-z])|40[13]\\([kb]\\)',
+  idiom: '(?:24/7|50/50)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
   streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:[a-z]+ ){1,2}(?:${STREET_TYPE})\\b`,
 });

@@ -39,10 +39,11 @@ export const YEAR_LEADING_WORDS = createWordSet(
 );
 
 /** Any integer after one of these is an identifier: ID 4821. */
-export const IDENTIFIER_WORDS = createWordSet(`id, p, pp, pin, zip, ext, ref, po, apt, suite, auth,
-  confirmation, conf, sku, 内線, 担当, 伝票`);
+export const IDENTIFIER_WORDS =
+  createWordSet(`id, p, pp, pin, call, dial, zip, ext, ref, po, apt, suite, auth,
+  confirmation, conf, sku, 担当, 伝票`);
 export const IDENTIFIER_ENDINGS = splitWords(
-  '番号, 品番, 型番, 4桁, 末尾, コード, last 4, last four, number, ending in, ending, code',
+  '番号, 内線, 品番, 型番, 4桁, 末尾, コード, last 4, last four, number, ending in, ending, code',
 );
 
 /** A long or hyphenated number after one of these is an identifier, as is any in a title. */
@@ -52,6 +53,9 @@ export const CODE_WORDS =
 
 /** A line with one of these holds contact details, so none of its integers is an amount. */
 export const CONTACT_WORDS = createWordSet('tel, fax, address, 住所, 電話番号');
+
+/** A number after one of these is an identifier unless it is round: Room 614, but Room 120. */
+export const ROOM_WORDS = createWordSet('room, rm');
 
 export const ADDRESS_WORD = /[市区町村郡]/;
 

@@ -1,0 +1,62 @@
+import { setKind, type Token } from '../tokenize/token';
+import {
+  areTouching,
+  findArithmeticNeighbor,
+  isAmount,
+  isEnglishWord,
+  isInteger,
+  isMoney,
+  isPercent,
+  isPrice,
+  isQuantity,
+} from './tokenQueries';
+
+/** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
+function isItemDetail(tokens: Token[], index: number): boolean {
+  const number = tokens[index];
+  const precedesMoney = isMoney(findArithmeticNeighbor(tokens, index + 1, 1));
+  return (
+    number.kind === 'count' ||
+    (isPercent(number) && index > 0) ||
+    (isQuantity(number) && precedesMoney)
+  );
+}
+
+function markSpacedDash(tokens: Token[], index: number): void {
+  const [number, dash, next] = tokens.slice(index - 1, index + 2);
+  const price = findArithmeticNeighbor(tokens, index, 1);
+  if (isItemDetail(tokens, index - 1)) {
+    const precedesRemark =
+      number.kind === 'count' && next?.position === 'text' && price?.kind !== 'count';
+    if (isMoney(price) || precedesRemark) setKind(dash, 'punctuation');
+    return;
+  }
+  if (!isInteger(number) || tokens[index - 2]?.kind !== 'word' || !price?.value?.currency) return;
+  if (price.value.currency !== '¥') {
+    // Whoever subtracts dollars marks both amounts, so the 574 of "Trainers 574 - $70" is a label.
+    setKind(dash, 'punctuation');
+  } else if (isInteger(number, 2) && price.value.amount.greaterThan(number.text)) {
+    // 円 may follow only the last term of a subtraction, so "号数 9 - 799円" has two readings.
+    dash.errorCause = 'ambiguousDash';
+  }
+}
+
+/** After a number that is part of the label, the + or - at `index` is not an operator: 牛乳 1L - 228円. */
+export function markDashAfterNumber(tokens: Token[], index: number): void {
+  const [number, dash, next] = tokens.slice(index - 1, index + 2);
+  if (findArithmeticNeighbor(tokens, index - 1, -1)?.position === 'infix') return;
+
+  if (areTouching(number, dash) && dash.kind !== 'negative') {
+    // "365+ glasses $9" starts with a name.
+    const precedesLabel = next?.kind === 'word' && isEnglishWord(next) && !areTouching(dash, next);
+    if (!isInteger(number) || !precedesLabel || !tokens.slice(index).some(isAmount)) return;
+    setKind(number, 'literal');
+    setKind(dash, 'punctuation');
+  } else if (dash.kind !== 'plus' && areTouching(dash, next)) {
+    if (!isItemDetail(tokens, index - 1) || !isPrice(next)) return;
+    setKind(number, 'literal');
+    setKind(dash, 'negative');
+  } else if (dash.text === '-') {
+    markSpacedDash(tokens, index);
+  }
+}
