@@ -11,6 +11,7 @@ import { deviceSharingService } from '@/lib/sharing/deviceSharingService';
 
 import { emulateFontScale } from './browserFontScale';
 import { BrowserNoteTextInput } from './BrowserNoteTextInput';
+import { preserveCoveredScreenLayout } from './browserScreenLayout';
 import { browserSharingService } from './browserSharingService';
 import { DevControls } from './DevControls';
 import { createFakeAdService } from './fakeAdService';
@@ -43,6 +44,7 @@ const servicesLoaded = restoreOutcomes(ads, billing).then(() =>
 
 const fontScale = launchParameters.get('fontScale');
 if (fontScale) emulateFontScale(Number(fontScale));
+if (isBrowser) preserveCoveredScreenLayout();
 
 function DevApp(): ReactElement {
   use(fontsLoaded);

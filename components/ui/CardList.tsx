@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
@@ -30,7 +31,7 @@ export function CardList<Item>({
   return (
     <FlashList
       ref={listRef}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset + SPACE.sm }}

@@ -26,3 +26,13 @@ test('a long press duplicates a note without opening it', async ({ page }) => {
 
   await expect(getCard(page)).toHaveCount(2);
 });
+
+test('the search field keeps its focus when a query scrolls the list', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await page.getByText('Pound cake').scrollIntoViewIfNeeded();
+
+  await page.getByRole('searchbox').pressSequentially('a');
+
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
