@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { evaluateLines, getResultText } from '@/test/support/engineResults';
 import { fragmentLine } from '@/test/support/noteArbitraries';

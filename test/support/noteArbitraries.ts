@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const FRAGMENTS = [
   ...'0 1 2 7 12 100 1,200 0.5 1,5 2027 1/2 1/8 3万 二百 十 ½ 9:00 17:30'.split(' '),

@@ -1,4 +1,5 @@
 import { LineError } from '../errors';
+import type { Scope } from './scope';
 import type { Step, TaxStep } from '../parse/expression';
 import { convertAmount, negateValue, requireUnitless } from '../values/arithmetic';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../values/decimal';
 import { copyValue, createValue, type Value } from '../values/value';
 import { CURRENCIES_WITH_CENTS } from '../vocabulary/currencies';
-import type { Scope } from './scope';
 
 const TAX_FORMULAS = {
   add: (amount: Decimal, rate: Decimal): Decimal => amount.times(ONE.plus(rate)),

@@ -1,11 +1,11 @@
 import { LineError, requireLineError } from '../errors';
+import { applyStep } from './applyStep';
+import type { Scope } from './scope';
+import { countValues, sumTally } from './tally';
 import type { Chain, Expression, Step } from '../parse/expression';
 import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
-import { applyStep } from './applyStep';
-import type { Scope } from './scope';
-import { countValues, sumTally } from './tally';
 
 const subtractValues = (left: Value, right: Value): Value => addValues(left, right, 'minus');
 

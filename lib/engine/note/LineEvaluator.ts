@@ -1,4 +1,5 @@
 import { ERROR_KIND_BY_CAUSE, requireLineError } from '../errors';
+import type { Dependency, LineRecord } from './lineRecord';
 import { createDiagnostic } from '../evaluate/createDiagnostic';
 import { Ledger } from '../evaluate/Ledger';
 import { type Outcome, runAction } from '../evaluate/runAction';
@@ -8,7 +9,6 @@ import type { Statement } from '../parse/statement';
 import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings, Diagnostic, LineResult } from '../types';
 import { areValuesEqual, toAmount, type Value } from '../values/value';
-import type { Dependency, LineRecord } from './lineRecord';
 
 const RULED_LINE = /^\s*[^\s\wぁ-鿿]{3,}\s*$/;
 

@@ -9,8 +9,6 @@
  * primary    = amount | name | "前" | sum [conversion] | function primary | "(" chain ")"
  */
 import { LineError } from '../errors';
-import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
-import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
 import {
   type BinaryOperator,
   createBinaryStep,
@@ -27,6 +25,8 @@ import {
   createTaxStep,
 } from './phraseSteps';
 import { TokenCursor } from './TokenCursor';
+import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
+import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
 
 type OperatorTable = Partial<Record<TokenKind, BinaryOperator>>;
 

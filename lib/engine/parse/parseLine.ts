@@ -1,5 +1,9 @@
 import { requireLineError } from '../errors';
 import { sliceSource } from '../normalize';
+import { checkCounts } from './checkCounts';
+import { parseAction } from './parseAction';
+import { EMPTY_LABEL, readLabel } from './readLabel';
+import type { Action, MarkedLine, Statement } from './statement';
 import { isPureArithmetic } from '../select/isPureArithmetic';
 import { markText } from '../select/markText';
 import { getRunSpan, selectRun } from '../select/selectRun';
@@ -13,10 +17,6 @@ import type { LineContext } from '../tokenize/token';
 import { tokenizeLine } from '../tokenize/tokenizeLine';
 import type { Span } from '../types';
 import { SUM_WORDS } from '../vocabulary/keywords';
-import { checkCounts } from './checkCounts';
-import { parseAction } from './parseAction';
-import { EMPTY_LABEL, readLabel } from './readLabel';
-import type { Action, MarkedLine, Statement } from './statement';
 
 export type ParsedLine = {
   statement: Statement;

@@ -1,11 +1,11 @@
-import { getRunSpan } from '../select/selectRun';
-import { isPercent } from '../select/tokenQueries';
-import type { Token } from '../tokenize/token';
-import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
 import { createBinaryStep, createChain, createSum, type Step } from './expression';
 import { parseExpression } from './parseExpression';
 import { createTaxStep } from './phraseSteps';
 import type { Action, MarkedLine } from './statement';
+import { getRunSpan } from '../select/selectRun';
+import { isPercent } from '../select/tokenQueries';
+import type { Token } from '../tokenize/token';
+import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
 
 const REDUCED_RATE_WORD = / ?軽減(?:税率)? ?/;
 

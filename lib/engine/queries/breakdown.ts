@@ -1,7 +1,7 @@
+import { getRecords } from '../note/NoteEvaluation';
 import type { Amount, NoteResult } from '../types';
 import { convertAmount } from '../values/arithmetic';
 import { type Decimal, divideDecimals, ZERO } from '../values/decimal';
-import { getRecords } from '../note/NoteEvaluation';
 import { UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 export type BreakdownRow = {

@@ -8,12 +8,12 @@ export type Variable = { name: string; amount: Amount };
 
 const nameIndexesByResult = new WeakMap<NoteResult, Map<string, LineRecord[]>>();
 
-/** The lines that bind each name, from the last to the first. */
+/** The lines that bind each name, in note order. */
 function getNameIndex(result: NoteResult): Map<string, LineRecord[]> {
   const cachedIndex = nameIndexesByResult.get(result);
   if (cachedIndex) return cachedIndex;
   const nameIndex = new Map<string, LineRecord[]>();
-  for (const record of [...getRecords(result)].reverse()) {
+  for (const record of getRecords(result)) {
     const { name } = record.statement;
     if (!record.binding || name === null) continue;
     const records = nameIndex.get(name);
@@ -25,7 +25,14 @@ function getNameIndex(result: NoteResult): Map<string, LineRecord[]> {
 }
 
 function findRecordAbove(records: LineRecord[], lineIndex: number): LineRecord | undefined {
-  return records.find((record) => record.result.index < lineIndex);
+  let low = 0;
+  let high = records.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (records[middle].result.index < lineIndex) low = middle + 1;
+    else high = middle;
+  }
+  return records[low - 1];
 }
 
 export function findBinding(
@@ -39,9 +46,9 @@ export function findBinding(
   return findRecordAbove(records, lineIndex)?.binding ?? (isAssigned ? FORWARD_BINDING : undefined);
 }
 
-/** Returns the variables that have a value on line `lineIndex`, the last assigned first. */
+/** Returns the variables that have a value on line `lineIndex`, the newest name first. */
 export function listVariables(result: NoteResult, lineIndex: number): Variable[] {
-  return [...getNameIndex(result).values()].flatMap((records) => {
+  return [...getNameIndex(result).values()].reverse().flatMap((records) => {
     const line = findRecordAbove(records, lineIndex)?.result;
     if (line?.kind !== 'assignment' || line.value === null) return [];
     return [{ name: line.label, amount: { value: line.value, unit: line.unit } }];

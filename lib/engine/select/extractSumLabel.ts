@@ -1,6 +1,6 @@
+import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 import { isSumKind, setKind, type SumKind, type Token } from '../tokenize/token';
 import { DETERMINERS } from '../vocabulary/contextWords';
-import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 
 export type SumLabel = { kind: SumKind; token: Token };
 

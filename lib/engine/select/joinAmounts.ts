@@ -1,8 +1,8 @@
+import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 import { createToken, type LineContext, type Token } from '../tokenize/token';
 import { addValues } from '../values/arithmetic';
 import type { Value } from '../values/value';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
-import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 
 /** A token that replaces the first `tokenCount` tokens. */
 type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
@@ -40,7 +40,8 @@ function joinRange([low, mark, high, next]: Token[]): Join | null {
   const isRange =
     (isAscending && (high.kind === 'count' || isQuantity(high))) ||
     (isInteger(high, 2) &&
-      (isQuantity(low) || (isInteger(low, isAscending ? 2 : 1) && next?.kind === 'word')));
+      ((isQuantity(low) && areTouching(low, mark)) ||
+        (isInteger(low, isAscending ? 2 : 1) && next?.kind === 'word')));
   return isRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
 }
 

@@ -1,7 +1,3 @@
-import { isHiragana } from '../tokenize/characters';
-import { setKind, type Token } from '../tokenize/token';
-import { PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
-import { hasDiscountWord } from '../vocabulary/labels';
 import {
   areTouching,
   findArithmeticNeighbor,
@@ -12,6 +8,10 @@ import {
   isQuantity,
   type Neighbor,
 } from './tokenQueries';
+import { isHiragana } from '../tokenize/characters';
+import { setKind, type Token } from '../tokenize/token';
+import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
+import { hasDiscountWord } from '../vocabulary/labels';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const LEADING_ZERO = /^0\d/;
@@ -60,7 +60,7 @@ function isCount(tokens: Token[], index: number): boolean {
   return (
     LEADING_ZERO.test(token.text) ||
     (isInteger(token, 1) && touchesWord) ||
-    (isInteger(token, 2) && countsNoun(tokens, index))
+    ((isInteger(token, 2) || COUNT_VERBS.has(tokens[index - 1]?.text)) && countsNoun(tokens, index))
   );
 }
 

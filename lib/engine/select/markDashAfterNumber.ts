@@ -1,4 +1,3 @@
-import { setKind, type Token } from '../tokenize/token';
 import {
   areTouching,
   findArithmeticNeighbor,
@@ -10,6 +9,7 @@ import {
   isPrice,
   isQuantity,
 } from './tokenQueries';
+import { setKind, type Token } from '../tokenize/token';
 
 /** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
 function isItemDetail(tokens: Token[], index: number): boolean {
@@ -18,7 +18,7 @@ function isItemDetail(tokens: Token[], index: number): boolean {
   return (
     number.kind === 'count' ||
     (isPercent(number) && index > 0) ||
-    (isQuantity(number) && precedesMoney)
+    (isQuantity(number) && (index > 0 || precedesMoney))
   );
 }
 

@@ -1,5 +1,3 @@
-import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
 import { markDashAfterNumber } from './markDashAfterNumber';
 import {
   areTouching,
@@ -11,6 +9,12 @@ import {
   isWordLike,
   startsOperand,
 } from './tokenQueries';
+import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
+import { hasDiscountWord } from '../vocabulary/labels';
+
+function getSignKind(dash: Token): TokenKind {
+  return dash.kind === 'plus' ? 'positive' : 'negative';
+}
 
 function isListMarker(tokens: Token[]): boolean {
   const [marker, next] = tokens;
@@ -34,7 +38,7 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
   const bindingKind = line.getBindingKind(word.text);
   if (bindingKind === 'forward' || isRightOperand(line, tokens, index - 1)) return;
   const isDiscount = hasDiscountWord(line.text.slice(0, dash.start));
-  const sign: TokenKind = dash.kind === 'minus' ? 'negative' : 'positive';
+  const sign = getSignKind(dash);
 
   if (areTouching(dash, next)) {
     const isReference = bindingKind === 'label' && !isDiscount;
@@ -52,11 +56,14 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
   }
 }
 
-/** Jan 9 - 500, but not Refund: - 5. */
-function isSeparatorAfterText(tokens: Token[], index: number): boolean {
+/** After a date or punctuation, + or - is a sign (Refund: -5) or a separator (Jan 9 - 500). */
+function markDashAfterText(tokens: Token[], index: number): void {
   const [previous, dash, next] = tokens.slice(index - 1, index + 2);
-  const followsLabel = previous.text !== ':' && !findArithmeticNeighbor(tokens, index, -1);
-  return followsLabel && dash.text === '-' && !(areTouching(dash, next) && isAmount(next));
+  if (startsOperand(next) && (areTouching(dash, next) || previous.text === ':')) {
+    setKind(dash, getSignKind(dash));
+  } else if (dash.text === '-' && !findArithmeticNeighbor(tokens, index, -1)) {
+    setKind(dash, 'punctuation');
+  }
 }
 
 function markDash(line: LineContext, tokens: Token[], index: number): void {
@@ -67,7 +74,7 @@ function markDash(line: LineContext, tokens: Token[], index: number): void {
     markDashAfterNumber(tokens, index);
   else if (previous?.kind === 'word' && dash.kind !== 'negative')
     markDashAfterWord(line, tokens, index);
-  else if (previous && isSeparatorAfterText(tokens, index)) setKind(dash, 'punctuation');
+  else if (previous?.position === 'text') markDashAfterText(tokens, index);
 }
 
 /** Decides whether each +, - and ▲ is an operator, a sign, a list marker or a label's separator. */

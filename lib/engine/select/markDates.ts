@@ -1,9 +1,16 @@
+import {
+  isEnglishWord,
+  isInteger,
+  isMoney,
+  isWordLike,
+  joinTokenTexts,
+  type Neighbor,
+} from './tokenQueries';
 import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
 import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
-import { isInteger, isMoney, isWordLike, type Neighbor } from './tokenQueries';
 
-export const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
+const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);
 const USUAL_DIVISOR = /^(?:[1-9]|1[026])$/;
 /** A month, a slash and a day. */
@@ -12,6 +19,10 @@ const MIN_SENTENCE_WORD_COUNT = 3;
 
 /** A month/day or a range of two, with the rest of its line. */
 type Candidate = { before: Token[]; date: Token[]; after: Token[] };
+
+export function isMonthAndDay(tokens: Token[]): boolean {
+  return tokens.length === DATE_TOKEN_COUNT && MONTH_AND_DAY.test(joinTokenTexts(tokens));
+}
 
 function startsMonthAndDay(line: LineContext, tokens: Token[], index: number): boolean {
   const day = tokens[index + 2];
@@ -41,9 +52,14 @@ function isTitle(line: LineContext, before: Token[], after: Token[]): boolean {
 }
 
 /** The dash of "1/9 - Lunch" and "1/9 - $12" is a separator, and the の of 1/9の買い物 joins words. */
-function continuesArithmetic([operator, operand]: Neighbor[]): boolean {
-  if (operator?.text === '-' || operator?.text === 'の')
-    return operand?.position !== 'text' && !isMoney(operand);
+function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boolean {
+  if (operator?.text === '-' || operator?.text === 'の') {
+    const isCall = operand?.kind === 'function' && afterOperand?.kind === 'open';
+    const isLabel =
+      operand?.position === 'text' ||
+      (isEnglishWord(operand) && operand?.kind !== 'name' && !isCall);
+    return !isLabel && !isMoney(operand);
+  }
   return operator?.kind === 'equals' || (operator?.position === 'infix' && operator.kind !== 'at');
 }
 

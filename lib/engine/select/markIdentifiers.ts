@@ -1,7 +1,10 @@
 import { isUpperCaseAt } from '../normalize';
+import { isCalculated } from './isCalculated';
+import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   ADDRESS_WORD,
+  APPROXIMATION_WORDS,
   CODE_WORDS,
   CONTACT_WORDS,
   IDENTIFIER_ENDINGS,
@@ -11,8 +14,6 @@ import {
   ROOM_WORDS,
   YEAR_LEADING_WORDS,
 } from '../vocabulary/contextWords';
-import { isCalculated } from './isCalculated';
-import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
 
 const MIN_CODE_LENGTH = 7;
 const YEAR = /^(?:19|20)\d\d$/;
@@ -36,7 +37,11 @@ function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): 
 
 function isIdentifier(line: LineContext, tokens: Token[], index: number): boolean {
   const number = tokens[index];
-  const separator = tokens[index - 1]?.kind === 'punctuation' ? tokens[index - 1].text : '';
+  const previous = tokens[index - 1];
+  const separator =
+    previous?.kind === 'punctuation' || APPROXIMATION_WORDS.has(previous?.text)
+      ? previous.text
+      : '';
   const word = tokens[separator ? index - 2 : index - 1];
   if (word?.kind !== 'word' && word?.kind !== 'count') return false;
   if (isQuantity(number)) return OPENING_HOURS_WORDS.has(word.text);

@@ -1,5 +1,5 @@
-import { type LineContext, setKind, type Token } from '../tokenize/token';
 import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from './tokenQueries';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
 
 const LABEL_OPERATORS = new Set(['+', '-', '/']);
 

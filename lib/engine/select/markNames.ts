@@ -1,5 +1,3 @@
-import { isDigit } from '../tokenize/characters';
-import { createToken, isSumKind, type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areTouching,
   endsOperand,
@@ -12,6 +10,8 @@ import {
   joinTokenTexts,
   startsOperand,
 } from './tokenQueries';
+import { isDigit } from '../tokenize/characters';
+import { createToken, isSumKind, type LineContext, setKind, type Token } from '../tokenize/token';
 
 /** Token indices. `end` is exclusive. */
 type Range = { start: number; end: number };

@@ -1,6 +1,3 @@
-import { type LineContext, setKind, type Token } from '../tokenize/token';
-import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
-import { SYMBOLS } from '../vocabulary/keywords';
 import {
   areTouching,
   endsOperand,
@@ -15,6 +12,9 @@ import {
   isTaxPhrase,
   startsOperand,
 } from './tokenQueries';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
+import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+import { SYMBOLS } from '../vocabulary/keywords';
 
 /** Whether x, "plus" or a similar word stands between operands. */
 function isWordOperator(line: LineContext, tokens: Token[], index: number): boolean {

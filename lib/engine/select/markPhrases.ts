@@ -1,5 +1,3 @@
-import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
 import {
   areTouching,
   endsOperand,
@@ -13,6 +11,8 @@ import {
   isTaxPhrase,
   isWordLike,
 } from './tokenQueries';
+import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
+import { hasDiscountWord } from '../vocabulary/labels';
 
 /** Whether an amount, a name or the label of an earlier line precedes `index`. */
 function hasBase(line: LineContext, tokens: Token[], index: number): boolean {

@@ -1,4 +1,3 @@
-import type { LineContext, Token } from '../tokenize/token';
 import { extractSumLabel, type SumLabel } from './extractSumLabel';
 import { joinAmounts } from './joinAmounts';
 import { markCounts, markCountsOutsideArithmetic } from './markCounts';
@@ -14,6 +13,7 @@ import { markTimedPrice } from './markTimedPrice';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
 import { isAmount } from './tokenQueries';
+import type { LineContext, Token } from '../tokenize/token';
 
 /**
  * Rewrites `tokens` so that all that is not arithmetic is text, and returns the sum keyword that

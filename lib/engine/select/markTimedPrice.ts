@@ -1,6 +1,6 @@
+import { hasCents, isPrice } from './tokenQueries';
 import type { Token } from '../tokenize/token';
 import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
-import { hasCents, isPrice } from './tokenQueries';
 
 /** A smaller factor may count the periods instead: 20 × 8h is 160 h. */
 const MIN_PRICE_BY_UNIT: Record<string, number | undefined> = { h: 100, day: 10, week: 10 };

@@ -1,8 +1,6 @@
-import type { LineContext, Token } from '../tokenize/token';
-import { SYMBOLS } from '../vocabulary/keywords';
-import { isRestatementLabel } from '../vocabulary/labels';
-import { MONTH_AND_DAY } from './markDates';
+import { isMonthAndDay } from './markDates';
 import {
+  areTouching,
   endsOperand,
   isMoney,
   isPrice,
@@ -10,6 +8,9 @@ import {
   isWordLike,
   joinTokenTexts,
 } from './tokenQueries';
+import type { LineContext, Token } from '../tokenize/token';
+import { SYMBOLS } from '../vocabulary/keywords';
+import { isRestatementLabel } from '../vocabulary/labels';
 
 /** A pair of parentheses, with the tokens around and between them. */
 type Group = { before: Token[]; inner: Token[]; after: Token[] };
@@ -36,6 +37,15 @@ function isWrappedPhrase({ before, inner }: Group): boolean {
   );
 }
 
+/** The dashes of "Eggs (12) - $3.49" and "Eggs (12) -3.49". */
+function isSeparatorOrSign(line: LineContext, [dash, next]: Token[]): boolean {
+  return (
+    dash.text === '-' &&
+    line.text[dash.start - 1] === ' ' &&
+    (isMoney(next) || areTouching(dash, next))
+  );
+}
+
 function isRemark(line: LineContext, { before, inner, after }: Group): boolean {
   const previous = before[before.length - 1];
   if (previous?.position === 'prefix' || (isOperator(previous) && previous.text !== '-'))
@@ -46,9 +56,8 @@ function isRemark(line: LineContext, { before, inner, after }: Group): boolean {
   if (!inner.some(isOperand)) return true;
   if (isOperator(previous)) return false;
 
-  const hasOperator = inner.some(isOperator);
-  // A dash after the parentheses is the label's separator: "Eggs (12) - $3.49".
-  const precedesOperator = isOperator(after[0]) && !(after[0].text === '-' && isMoney(after[1]));
+  const hasOperator = inner.some(isOperator) && !(previous && isMonthAndDay(inner));
+  const precedesOperator = isOperator(after[0]) && (hasOperator || !isSeparatorOrSign(line, after));
   if (endsOperand(previous) && previous.kind !== 'count' && !isWordLike(previous)) {
     if (isMoney(previous) || previous.value?.unit) return !(hasOperator && precedesOperator);
     return !hasOperator && !inner.every(isPrice);
@@ -60,7 +69,7 @@ function isRemark(line: LineContext, { before, inner, after }: Group): boolean {
   // In "ランチ (800+400)" the parentheses hold the only arithmetic of the line.
   const isOnlyArithmetic =
     ![...before, ...after].some(isPrice) && !inner.some((token) => token.position === 'text');
-  return !(hasOperator && isOnlyArithmetic) || MONTH_AND_DAY.test(joinTokenTexts(inner));
+  return !(hasOperator && isOnlyArithmetic);
 }
 
 export function removeRemarks(line: LineContext, tokens: Token[]): void {

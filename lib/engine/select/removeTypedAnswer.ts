@@ -1,5 +1,5 @@
-import type { Token } from '../tokenize/token';
 import { isQuantity } from './tokenQueries';
+import type { Token } from '../tokenize/token';
 
 function isOperand(token: Token): boolean {
   return token.position === 'operand';

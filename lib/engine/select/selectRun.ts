@@ -3,7 +3,7 @@ import type { NormalizedLine } from '../normalize';
 import type { Token } from '../tokenize/token';
 import type { Span } from '../types';
 import { isSecondItem } from './isSecondItem';
-import { MONTH_AND_DAY } from './markDates';
+import { isMonthAndDay } from './markDates';
 import { hasWordBefore, type Run, splitRuns } from './splitRuns';
 import {
   areTouching,
@@ -43,7 +43,7 @@ function isDetail(run: Run, nextRun: Run | undefined): boolean {
   const { tokens } = run;
   const operands = tokens.filter((token) => token.position === 'operand');
   return (
-    (tokens.length === 3 && MONTH_AND_DAY.test(joinTokenTexts(tokens))) ||
+    isMonthAndDay(tokens) ||
     operands.every((token) => token.kind === 'count') ||
     tokens.every((token) => isInteger(token) && token.text.length >= MIN_PRODUCT_CODE_LENGTH) ||
     (nextRun !== undefined && (isLabelPercent(run, nextRun) || precedesReceiptPrice(run, nextRun)))
@@ -58,23 +58,19 @@ function rankRun(run: Run, index: number, runs: Run[]): number {
 
 /** Rejects neighbours that read as one number or one product, whatever their rank. */
 function checkNeighbors(left: Run, right: Run): void {
+  if (isMonthAndDay(left.tokens)) return;
   const last = left.tokens[left.tokens.length - 1];
   const [first] = right.tokens;
   const spans = [getRunSpan(left.tokens), getRunSpan(right.tokens)];
   const gap = { start: last.end, end: first.start };
   const separator = joinTokenTexts(right.textBefore);
-  if (
-    separator === '' &&
-    isInteger(last, 2) &&
-    left.tokens.length !== 3 &&
-    FRACTION.test(joinTokenTexts(right.tokens))
-  ) {
+  if (separator === '' && isInteger(last, 2) && FRACTION.test(joinTokenTexts(right.tokens))) {
     throw new LineError('mixedFraction', spans, { fix: { ...gap, replacement: ' and ' } });
   }
   const isBracketed =
     last.kind === 'close' ||
-    first.position === 'prefix' ||
-    (first.kind === 'name' && isInteger(last));
+    (!isQuantity(last) &&
+      (first.position === 'prefix' || (first.kind === 'name' && isInteger(last))));
   if (separator === '' && isBracketed) {
     throw new LineError('missingOperator', spans, { fix: { ...gap, replacement: ' × ' } });
   }
@@ -84,11 +80,7 @@ function checkNeighbors(left: Run, right: Run): void {
     (NUMBER_SEPARATORS.has(separator) &&
       (DIGIT_GROUP.test(first.text) || gap.end - gap.start === 1)) ||
     /^0\d/.test(first.text);
-  if (
-    isSplitNumber &&
-    (isInteger(last) || (isQuantity(last) && isInteger(first, 2))) &&
-    left.tokens.length !== 3
-  ) {
+  if (isSplitNumber && (isInteger(last) || (isQuantity(last) && isInteger(first, 2)))) {
     throw new LineError('multipleAmounts', spans);
   }
 }

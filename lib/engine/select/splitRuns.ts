@@ -1,5 +1,5 @@
-import type { Token } from '../tokenize/token';
 import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
+import type { Token } from '../tokenize/token';
 
 /** Consecutive tokens of arithmetic, and the text that directly precedes them. */
 export type Run = { tokens: Token[]; textBefore: Token[] };

@@ -13,7 +13,7 @@ const STREET_TYPE =
 const HYPHEN = '[-−]';
 const RANGE_MARK = ' ?[-−~] ?';
 export const MERIDIEM = '[ap]\\.?m\\.?(?![a-z])';
-const NUMBER_END = '(?![\\d%円]|[.,:]\\d)';
+const NUMBER_END = '(?![\\d%円]|[.,:/]\\d| ?[+*×÷^] ?[\\d($]| x [\\d$]| @ \\$)';
 
 function compileAlternatives(sources: Record<string, string>): RegExp {
   return new RegExp(Object.values(sources).join('|'), 'y');

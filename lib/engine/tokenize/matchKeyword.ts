@@ -1,10 +1,17 @@
-import { KEYWORDS, SUM_ENDINGS } from '../vocabulary/keywords';
-import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
-import { isDigit, isHiragana, isLatinLetter, isLetter, skipPattern } from './characters';
+import { isDigit, isHiragana, isLatinLetter, isLetter, LETTERS, skipPattern } from './characters';
 import { KANJI_NUMERAL } from './readNumeral';
 import type { TokenKind } from './token';
+import { KEYWORDS, SUM_ENDINGS } from '../vocabulary/keywords';
+import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
+import { FILLER_SUFFIXES } from '../vocabulary/suffixes';
 
 const MAX_KEYWORDS_PER_WORD = 4;
+
+/** Whether no letters follow `index`, or only a filler such as くらい. */
+export function isWordEnd(text: string, index: number): boolean {
+  const end = skipPattern(LETTERS, text, index);
+  return end === index || FILLER_SUFFIXES.has(text.slice(index, end));
+}
 
 /** Whether the letters from `index` to the end of their word are all keywords: の半額, 税込軽減. */
 export function isKeywordSequence(text: string, index: number): boolean {
@@ -13,7 +20,7 @@ export function isKeywordSequence(text: string, index: number): boolean {
     const keyword = matchSpelling(KEYWORDS, text, end);
     if (!keyword) return false;
     end += keyword.text.length;
-    if (!isLetter(text, end)) return true;
+    if (isWordEnd(text, end)) return true;
   }
   return false;
 }

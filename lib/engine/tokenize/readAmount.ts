@@ -1,9 +1,3 @@
-import { parseDecimal } from '../values/decimal';
-import { createValue, type Value } from '../values/value';
-import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
-import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
-import { matchSpelling } from '../vocabulary/spellingTable';
-import { COOKING_MEASURES, TARGET_UNITS } from '../vocabulary/units';
 import { skipPattern, skipSpaces } from './characters';
 import { readAttachedWord } from './readAttachedWord';
 import {
@@ -15,6 +9,12 @@ import {
 import { type Numeral, readNumeral } from './readNumeral';
 import { readSuffix, setUnit } from './readSuffix';
 import { createToken, type LineContext, type Token } from './token';
+import { parseDecimal } from '../values/decimal';
+import { createValue, type Value } from '../values/value';
+import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
+import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
+import { matchSpelling } from '../vocabulary/spellingTable';
+import { COOKING_MEASURES, TARGET_UNITS } from '../vocabulary/units';
 
 const BARE_NUMBER = /\d+(?:\.\d+)?(?=$| ?[+*×÷^)]| [-−/] )/y;
 /** Receipts close an amount with a dash: ¥1,200-. */

@@ -1,18 +1,14 @@
-import { isLoneX } from '../vocabulary/spellingTable';
-import { FILLER_SUFFIXES, ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
-import { isDigit, isLatinLetter, JAPANESE_LETTERS, LETTERS, NAME, skipPattern } from './characters';
+import { isDigit, isLatinLetter, JAPANESE_LETTERS, NAME, skipPattern } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
-import { getWordKind, matchKeyword } from './matchKeyword';
+import { getWordKind, isWordEnd, matchKeyword } from './matchKeyword';
 import { createToken, type LineContext, type Token } from './token';
+import { isLoneX } from '../vocabulary/spellingTable';
+import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
 
 /** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
 export function endsAmount(text: string, index: number): boolean {
-  const wordEnd = skipPattern(LETTERS, text, index);
   return (
-    wordEnd === index ||
-    isLoneX(text, index) ||
-    FILLER_SUFFIXES.has(text.slice(index, wordEnd)) ||
-    matchKeyword(text, index, true) !== undefined
+    isWordEnd(text, index) || isLoneX(text, index) || matchKeyword(text, index, true) !== undefined
   );
 }
 

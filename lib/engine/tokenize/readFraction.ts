@@ -1,6 +1,6 @@
-import { divideDecimals } from '../values/decimal';
 import { matchPattern } from './characters';
 import { type Numeral, readNumeral } from './readNumeral';
+import { divideDecimals } from '../values/decimal';
 
 const SLASH_FRACTION = /(\d{1,2})\/([1-9]\d?)(?![\d/]|[.,]\d)/y;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/y;

@@ -1,7 +1,7 @@
 import type { ErrorCause } from '../errors';
+import { skipPattern } from './characters';
 import { type Decimal, ExactDecimal, ONE, parseDecimal, ZERO } from '../values/decimal';
 import { KANJI_DIGITS, KANJI_MULTIPLIERS } from '../vocabulary/numerals';
-import { skipPattern } from './characters';
 
 export type Numeral = { amount: Decimal; end: number; errorCause: ErrorCause | null };
 

@@ -1,14 +1,14 @@
 import { isUpperCaseAt } from '../normalize';
-import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
-import type { Value } from '../values/value';
-import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
-import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
-import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 import { isDigit, isLatinLetter, isLetter, skipSpaces } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { endsAmount } from './readAttachedWord';
 import { readNumeral } from './readNumeral';
 import type { LineContext } from './token';
+import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
+import type { Value } from '../values/value';
+import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
+import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
+import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 const ONE_TENTH = new ExactDecimal('0.1');
 const TENTHS_SUBUNITS = [

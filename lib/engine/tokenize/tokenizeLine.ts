@@ -1,4 +1,3 @@
-import { SYMBOLS } from '../vocabulary/keywords';
 import {
   isDigit,
   MAX_NAME_WORD_COUNT,
@@ -13,6 +12,7 @@ import { readTimeRange } from './readTimeRange';
 import { readConversion, readRate } from './readUnitPhrase';
 import { readWord } from './readWord';
 import { createToken, type LineContext, type Token, type TokenKind } from './token';
+import { SYMBOLS } from '../vocabulary/keywords';
 
 function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
   const end = skipPattern(pattern, text, start);

@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 
 import { LineError } from '../errors';
 import type { TaxRounding } from '../types';

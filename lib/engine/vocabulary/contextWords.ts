@@ -6,10 +6,13 @@ const PREPOSITION_LIST =
 
 export const PREPOSITIONS = createWordSet(PREPOSITION_LIST);
 
+const COUNT_VERB_LIST = 'got, get, need, needs, have, has, buy, bring, makes';
+
+export const COUNT_VERBS = createWordSet(COUNT_VERB_LIST);
+
 /** A small number after one of these is a count or an hour: table for 5, need 2. */
-export const COUNT_LEADING_WORDS =
-  createWordSet(`${PREPOSITION_LIST}, got, get, need, needs, have, has,
-  buy, bring, maybe, another, all, the, those, these, are, were`);
+export const COUNT_LEADING_WORDS = createWordSet(`${PREPOSITION_LIST}, ${COUNT_VERB_LIST},
+  maybe, another, all, the, those, these, are, were`);
 
 /** A number after one of these is an amount, whatever follows it. */
 export const PRICE_LEADING_WORDS =
@@ -30,7 +33,7 @@ export const QUALIFIER_WORDS = createWordSet(
 /** A number of at most two digits after one of these is an index: Day 2. */
 export const ORDINAL_WORDS =
   createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
-  phase, level, lesson, option, item, gate, platform, terminal, exit, aisle, lane, register,
+  phase, level, lesson, option, order, item, gate, platform, terminal, exit, aisle, lane, register,
   table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
   makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, 担当, 第, その, レジ, テーブル`);
 
@@ -56,6 +59,9 @@ export const CONTACT_WORDS = createWordSet('tel, fax, address, 住所, 電話番
 
 /** A number after one of these is an identifier unless it is round: Room 614, but Room 120. */
 export const ROOM_WORDS = createWordSet('room, rm');
+
+/** Words that may stand between a number and the word that decides it: makes about 10. */
+export const APPROXIMATION_WORDS = createWordSet('about, around, approx, roughly');
 
 export const ADDRESS_WORD = /[市区町村郡]/;
 

@@ -1,5 +1,5 @@
-import type { SumKind, TokenKind } from '../tokenize/token';
 import { createSpellingTable, createWordSet, splitWords } from './spellingTable';
+import type { SumKind, TokenKind } from '../tokenize/token';
 
 export const SYMBOLS = new Map<string, TokenKind>([
   ['+', 'plus'],
@@ -27,7 +27,7 @@ export const SYMBOLS = new Map<string, TokenKind>([
 
 const SUM_SPELLINGS: [SumKind, string][] = [
   ['grandTotal', '総合計, 総計, 累計, grand total'],
-  ['total', '合計, 合 計, 合計金額, 合計額, 合計時間, 合計は, total'],
+  ['total', '合計, 合 計, 合計金額, 合計額, 合計時間, total'],
   ['subtotal', '小計, 小 計, subtotal, sub total, sub-total'],
   ['average', '平均, average'],
 ];
@@ -49,7 +49,7 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['tax', '税, tax, sales tax'],
   ['reducedRate', '軽減, 軽減税, 軽減税率'],
   ['discount', '割引, 割引き, 値引, 値引き, discount'],
-  ['off', '引, 引き, オフ, off, off of, off the'],
+  ['off', '引, 引き, 引くらい, オフ, off, off of, off the'],
   ['markup', '増, 増し, 割増, 割増し, アップ'],
   ['half', '半額, 半分, half off, half price'],
   ['roundDown', '切り捨て, 切捨て, 切捨, round down, rounded down'],

@@ -1,5 +1,5 @@
-import { type Decimal, ExactDecimal } from '../values/decimal';
 import { createSpellingTable } from './spellingTable';
+import { type Decimal, ExactDecimal } from '../values/decimal';
 
 type Dimension = 'length' | 'weight' | 'time' | 'volume' | 'area';
 
