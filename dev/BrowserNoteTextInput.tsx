@@ -52,6 +52,19 @@ export function BrowserNoteTextInput({
     return () => document.removeEventListener('mousedown', keepFocus, true);
   }, []);
 
+  // Chromium takes many seconds to put a long text in a textarea, so a paste bypasses it.
+  const { onChangeText } = inputProps;
+  useEffect(() => {
+    const textarea = textareaRef.current;
+    textarea.onpaste = (event) => {
+      event.preventDefault();
+      const { value, selectionStart, selectionEnd } = textarea;
+      const pastedText = event.clipboardData?.getData('text/plain') ?? '';
+      textarea.selectionStart = selectionEnd;
+      onChangeText?.(value.slice(0, selectionStart) + pastedText + value.slice(selectionEnd));
+    };
+  }, [onChangeText]);
+
   return (
     <View style={styles.frame}>
       <Text

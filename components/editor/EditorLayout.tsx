@@ -109,7 +109,7 @@ export function EditorLayout({ editor, title, headerAction, notice, banner }: Pr
       {openSheet === 'guide' && (
         <GuideSheet onInsert={editor.getState().insertLines} onDismiss={closeSheet} />
       )}
-      {openSheet === 'breakdown' && result && (
+      {openSheet === 'breakdown' && (
         <BreakdownSheet title={title} result={result} onDismiss={closeSheet} />
       )}
       {sheetLineId !== null && (

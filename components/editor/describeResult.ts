@@ -7,9 +7,8 @@ import {
   type LineResult,
 } from '@/lib/engine';
 
-/** The line's label, or its number when it has none. */
-export function getLineName(t: TFunction, line: LineResult): string {
-  return line.label || t('editor.lineNumber', { lineNumber: line.index + 1 });
+export function getLineName(line: LineResult): string {
+  return line.label || line.text.trim();
 }
 
 /** What the badge beside a result means, or undefined when it has none. */

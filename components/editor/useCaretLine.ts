@@ -29,7 +29,7 @@ export function useCaretLine(editor: EditorStore): CaretLine {
     }),
   );
   const variables = useMemo(
-    () => (isEditing && result ? listVariables(result, lineIndex) : []),
+    () => (isEditing ? listVariables(result, lineIndex) : []),
     [isEditing, lineIndex, result],
   );
   const canComplete = isEditing && !hasSelectedText;

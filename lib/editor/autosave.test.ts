@@ -1,4 +1,4 @@
-import { DEFAULT_CALCULATION_SETTINGS } from '@/lib/engine';
+import { DEFAULT_CALCULATION_SETTINGS, evaluateNote } from '@/lib/engine';
 import { createEditor } from '@/test/support/editorStoreDriver';
 
 import { createAutosave } from './autosave';
@@ -30,6 +30,16 @@ it('omits the total when it belongs to an older body', () => {
   changeText('12');
   stopAutosave();
   expect(saveBody.mock.calls).toEqual([['12', undefined]]);
+});
+
+it('saves the total of a recalculation that ends after the save', () => {
+  const editor = createEditor('1');
+  const saveBody = jest.fn();
+  createAutosave(editor, saveBody).watchEdits();
+  editor.getState().changeText('12');
+  jest.advanceTimersByTime(500);
+  editor.getState().setResult(evaluateNote('12', DEFAULT_CALCULATION_SETTINGS));
+  expect(saveBody).toHaveBeenLastCalledWith('12', { value: '12', unit: null });
 });
 
 it('does not rewrite the line endings of an unedited body', () => {

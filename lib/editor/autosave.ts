@@ -1,12 +1,11 @@
 import type { Amount } from '@/lib/engine';
 
-import type { EditorStore } from './editorState';
+import type { EditorState, EditorStore } from './editorState';
 import { joinLines } from './lineEdits';
-import { subscribeToEdits } from './subscribeToEdits';
 
 const AUTOSAVE_DELAY_MS = 500;
 
-/** `total` is undefined when the recalculation of `body` has not finished. */
+/** `total` is undefined when the recalculation of `body` has not finished. A second call then brings it. */
 export type SaveBody = (body: string, total: Amount | null | undefined) => void;
 
 export type Autosave = {
@@ -19,19 +18,27 @@ export type Autosave = {
 export function createAutosave(editor: EditorStore, saveBody: SaveBody): Autosave {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let savedRevision = editor.getState().revision;
+  let isTotalUnsaved = false;
 
-  function savePendingEdits(): void {
-    clearTimeout(timer);
-    const { lines, revision, result, resultRevision } = editor.getState();
-    if (revision === savedRevision) return;
-    saveBody(joinLines(lines), resultRevision === revision ? result?.total : undefined);
+  function saveState({ lines, revision, result, resultRevision }: EditorState): void {
+    isTotalUnsaved = resultRevision !== revision;
+    saveBody(joinLines(lines), isTotalUnsaved ? undefined : result.total);
     savedRevision = revision;
   }
 
+  function savePendingEdits(): void {
+    clearTimeout(timer);
+    if (editor.getState().revision !== savedRevision) saveState(editor.getState());
+  }
+
   function watchEdits(): () => void {
-    const unsubscribe = subscribeToEdits(editor, () => {
-      clearTimeout(timer);
-      timer = setTimeout(savePendingEdits, AUTOSAVE_DELAY_MS);
+    const unsubscribe = editor.subscribe((state, previous) => {
+      if (state.revision !== previous.revision) {
+        clearTimeout(timer);
+        timer = setTimeout(savePendingEdits, AUTOSAVE_DELAY_MS);
+      } else if (isTotalUnsaved && state.resultRevision === savedRevision) {
+        saveState(state);
+      }
     });
     return () => {
       unsubscribe();

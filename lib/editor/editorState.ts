@@ -10,9 +10,8 @@ export type EditorState = EditorDocument &
   UndoHistory & {
     /** Counts the edits, undo and redo included. */
     revision: number;
-    /** Null until a long note's first recalculation ends. */
-    result: NoteResult | null;
-    /** The `revision` that `result` belongs to. */
+    result: NoteResult;
+    /** The `revision` that `result` belongs to. Null while it covers only a long note's first page. */
     resultRevision: number | null;
     /** From 0 to 1 while the results of a long note are stale, otherwise null. */
     progress: number | null;

@@ -42,7 +42,7 @@ export function createEditorStore(body: string, settings: CalculationSettings): 
       undoSteps: [],
       redoSteps: [],
       revision: 0,
-      result: isEvaluated ? firstPageResult : null,
+      result: firstPageResult,
       resultRevision: isEvaluated ? 0 : null,
       progress: isEvaluated ? null : 0,
       isEditing: body === '',

@@ -4,16 +4,15 @@ import { evaluateInSlices } from '@/lib/scheduling/evaluateInSlices';
 import type { EditorState, EditorStore } from './editorState';
 import { joinLines } from './lineEdits';
 import { MAX_PAGE_SIZE } from './pages';
-import { subscribeToEdits } from './subscribeToEdits';
 
 export const RECALCULATION_DELAY_MS = 150;
 /** Shorter than the autosave's delay, so that a save usually has its total. */
 export const LONG_NOTE_DELAY_MS = 350;
 const LONG_NOTE_LINE_COUNT = 5000;
 
-function isLongRecalculation({ lines, result }: EditorState): boolean {
+function isLongRecalculation({ lines, result, resultRevision }: EditorState): boolean {
   return (
-    result === null ||
+    resultRevision === null ||
     lines.length > LONG_NOTE_LINE_COUNT ||
     lines.length - result.lines.length > MAX_PAGE_SIZE
   );
@@ -31,7 +30,7 @@ export function watchRecalculation(editor: EditorStore, settings: CalculationSet
     const state = editor.getState();
     const result = await evaluateInSlices(joinLines(state.lines), settings, {
       signal,
-      previousResult: state.result ?? undefined,
+      previousResult: state.result,
       onProgress: state.progress === null ? undefined : (progress) => editor.setState({ progress }),
     });
     if (result && !signal.aborted) state.setResult(result);
@@ -48,8 +47,9 @@ export function watchRecalculation(editor: EditorStore, settings: CalculationSet
     timer = setTimeout(() => void recalculateNote(controller.signal), delayMs);
   }
 
-  const unsubscribe = subscribeToEdits(editor, () => {
-    const isLong = isLongRecalculation(editor.getState());
+  const unsubscribe = editor.subscribe((state, previous) => {
+    if (state.revision === previous.revision) return;
+    const isLong = isLongRecalculation(state);
     if (isLong) editor.setState({ progress: 0 });
     scheduleRecalculation(isLong ? LONG_NOTE_DELAY_MS : RECALCULATION_DELAY_MS);
   });

@@ -43,6 +43,6 @@ it('check 6: totals each section', async () => {
 it('check 7: converts a unit, and explains a conversion across dimensions', async () => {
   await renderEditor('5 km to mi\n3 kg to cm');
   expect(getResultTexts()).toEqual(['3.10686 mi', '?']);
-  await pressButton('Line 2: can’t be calculated');
+  await pressButton('3 kg to cm: can’t be calculated');
   expect(screen.getByText(/Convert between units of one kind/)).toBeOnTheScreen();
 });

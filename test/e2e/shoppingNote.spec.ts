@@ -16,14 +16,14 @@ test('writes a shopping note, fixes an error, undoes, and splits the total', asy
   });
 
   await test.step('fix an error from its reason', async () => {
-    await page.keyboard.type('bag 4,5 * 2\ntot');
+    await page.keyboard.type('bags 3 * (1 + 2\ntot');
     await editor.pressButtons('Insert total', /can’t be calculated/, /^Change to/);
     await expect(editor.results).toHaveText(['3', '264', '2,178', '9', '2,451']);
   });
 
   await test.step('undo a typing mistake', async () => {
     await expect(editor.input).toBeFocused();
-    await page.keyboard.type('0');
+    await page.keyboard.type('*10');
     await expect(editor.getTotal('2,532')).toBeVisible();
     await editor.pressButtons('Undo edit');
   });

@@ -12,11 +12,13 @@ function createEditorPage(page, openApp, t) {
     for (const name of names) await getButton(name).tap();
   }
 
-  /** Replaces the text in one input event, as a paste does. `fill` takes minutes on a long text. */
+  /** Pastes over the whole text. Playwright's `fill` is too slow for a long one. */
   async function pasteText(text) {
     await input.evaluate((textarea, pastedText) => {
-      textarea.setRangeText(pastedText, 0, textarea.value.length, 'end');
-      textarea.dispatchEvent(new Event('input', { bubbles: true }));
+      const clipboardData = new DataTransfer();
+      clipboardData.setData('text/plain', pastedText);
+      textarea.select();
+      textarea.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
     }, text);
   }
 

@@ -31,7 +31,7 @@ export function EditorFooter({ editor, caretLine, onOpenBreakdown }: Props): Rea
   const styles = useStyles();
   const settings = useCalculationSettings();
   const maxTotalWidth = useTextMetrics().editorWidth * MAX_TOTAL_SHARE;
-  const result = useStore(editor, (state) => state.result);
+  const result = useStore(editor, (state) => (state.resultRevision === null ? null : state.result));
   const isStale = useStore(editor, (state) => state.progress !== null);
   const hasSuggestions = caretLine.suggestions.length > 0;
 

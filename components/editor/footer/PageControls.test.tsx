@@ -4,6 +4,8 @@ import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
 import { buildNumberedLines } from '@/test/support/buildNumberedLines';
 import { changeNoteText, getNoteText, renderEditor } from '@/test/support/editorDriver';
 import { advanceTime } from '@/test/support/renderApp';
+import { renderSeededApp } from '@/test/support/seededApp';
+import { getNoteCard } from '@/test/support/tabActions';
 
 // Counts line renders.
 jest.mock('@/components/editor/HighlightedSpans', () => ({
@@ -27,6 +29,13 @@ it('gives the input the page that the user turns to', async () => {
   fireEvent.press(screen.getByLabelText('Previous page'));
   expect(getNoteText()).toBe(buildNumberedLines(500));
   expect(screen.getByText('1–500')).toBeOnTheScreen();
+});
+
+it('shows no total until every page of an opened note is calculated', async () => {
+  await renderSeededApp({ notes: [buildNumberedLines(600)] });
+  fireEvent.press(getNoteCard('milk 1'));
+  expect(screen.queryByLabelText(/^Note total:/)).toBeNull();
+  await advanceTime();
 });
 
 it('totals every page', async () => {

@@ -48,7 +48,7 @@ export function LineSheet(props: Props): ReactElement | null {
   ) : (
     <ResultActionsSheet
       line={line}
-      referenceName={result && getReferenceName(result, line.index, caretLineIndex)}
+      referenceName={getReferenceName(result, line.index, caretLineIndex)}
       onInsertReference={(name) => resumeEditing(() => insertWord(name))}
       onDismiss={onDismiss}
     />

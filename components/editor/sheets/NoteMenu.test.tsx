@@ -21,7 +21,7 @@ it('exports the results of an edit that is not recalculated yet', async () => {
   const { sharing } = await renderEditor('cabin 145');
   changeNoteText('cabin 145 × 2');
   await pressButtons('Note menu', 'Export as text');
-  expect(sharing.sharedFiles[0].content).toContain('cabin 145 × 2\t= 290');
+  expect(sharing.sharedFiles[0].content).toContain('cabin 145 × 2  // = 290');
 });
 
 it('reports a failed export', async () => {
@@ -43,7 +43,7 @@ it('copies the note with its results', async () => {
   await renderEditor('Trip\ncabin 145 × 2');
   await pressButtons('Note menu', 'Copy with results');
   expect(setStringAsync).toHaveBeenCalledWith(
-    expect.stringContaining('Trip\ncabin 145 × 2\t= 290'),
+    expect.stringContaining('Trip\ncabin 145 × 2  // = 290'),
   );
 });
 

@@ -34,7 +34,7 @@ export function ResultActionsSheet(props: Props): ReactElement {
 
   return (
     <BottomSheet
-      title={getLineName(t, line)}
+      title={getLineName(line)}
       subtitle={describeBadge(t, line, settings)}
       titleAccessory={<ResultText line={line} adjustsFontSizeToFit style={TEXT_VARIANTS.display} />}
       onDismiss={onDismiss}

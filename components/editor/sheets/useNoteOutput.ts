@@ -22,7 +22,7 @@ export function useNoteOutput(editor: EditorStore): (target: OutputTarget) => Pr
 
   return async function sendNote(target) {
     const body = joinLines(editor.getState().lines);
-    const previousResult = editor.getState().result ?? undefined;
+    const previousResult = editor.getState().result;
     const labels = {
       total: t('editor.footer.total'),
       disclaimer: t('settings.disclaimer'),

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, Text, type TextInput, type TextInputProps } from 'react-native';
 
 import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
+import { applyOpacity } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
 import { useServices } from '@/context/ServicesContext';
 import type { EditorStore } from '@/lib/editor/editorState';
@@ -52,6 +53,9 @@ export function NoteInput({
       placeholder={t('editor.input.placeholder')}
       placeholderTextColor={palette.mutedText}
       cursorColor={palette.accent}
+      selectionHandleColor={palette.accent}
+      // iOS derives its caret and a translucent highlight from this colour. Android paints it as is.
+      selectionColor={Platform.OS === 'ios' ? palette.accent : applyOpacity(palette.accent, 0.3)}
       multiline
       scrollEnabled={false}
       autoFocus={opensFocused}

@@ -21,7 +21,7 @@ describe('a result', () => {
 
   it('is copied in full when it is too long for its cell', async () => {
     await renderEditor('10^27 + 1');
-    await pressButton(/^Line 1:/);
+    await pressButton(/^10\^27/);
     expect(setStringAsync).toHaveBeenCalledWith('1,000,000,000,000,000,000,000,000,001');
   });
 
@@ -68,7 +68,7 @@ describe('a long press on a result', () => {
 
   it('offers no reference to a line without a name or a label', async () => {
     await renderEditor('900\n12 × ');
-    await longPressButton('Line 1: 900');
+    await longPressButton('900: 900');
     expect(screen.queryByRole('button', { name: /^Insert/ })).toBeNull();
   });
 });

@@ -42,7 +42,7 @@ export const ResultCell = memo(function ResultCell(props: Props) {
   const badge = getResultBadge(line);
 
   const isError = line.kind === 'error';
-  const name = getLineName(t, line);
+  const name = getLineName(line);
   const label = isError
     ? t('editor.result.errorLabel', { name })
     : t('editor.result.label', { name, result: formatLineResult(line, settings) });

@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useMemo } from 'react';
+import { type ReactElement, type RefObject, useDeferredValue, useMemo } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,6 +16,9 @@ import { type KeyboardProps, NoteInput } from './NoteInput';
 import type { ResultHandlers } from './ResultCell';
 import { useCaretScroll } from './useCaretScroll';
 import { useTextMetrics } from './useTextMetrics';
+
+/** Fills the tallest screen. */
+const INITIAL_ROW_COUNT = 50;
 
 type Props = {
   editor: EditorStore;
@@ -42,6 +45,8 @@ export function TextArea(props: Props): ReactElement {
   );
   const buildRows = useMemo(() => createRowBuilder(settings), [settings]);
   const rows = useMemo(() => buildRows(pageState), [buildRows, pageState]);
+  // The rows below the first screen render in the background, so that a long page opens at once.
+  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   const widestResultEm = Math.max(...rows.map((row) => row.resultWidthEm));
   const columnWidth = getResultColumnWidth(widestResultEm * metrics.fontSize, metrics.editorWidth);
@@ -64,7 +69,7 @@ export function TextArea(props: Props): ReactElement {
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <View style={[styles.resultColumn, { width: columnWidth }]} />
-        {rows.map((row, index) => (
+        {rows.slice(0, maxRowCount).map((row, index) => (
           <LineRow
             key={row.id}
             row={row}
