@@ -37,6 +37,10 @@ describe('total lines', () => {
     ).toEqual(['10', '10', '20', '20', '30', '30', '40', '40']);
   });
 
+  it('reads "sum" only alone on a line', () => {
+    expect(getResultTexts(['Dim sum 20', 'sum'])).toEqual(['20', '20']);
+  });
+
   it('leaves words that only contain the keyword', () => {
     expect(getResultTexts(['10', '合計人数', '時計', 'totally', 'check the total'])).toEqual([
       '10',

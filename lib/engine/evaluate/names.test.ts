@@ -63,6 +63,10 @@ describe('variables', () => {
     ]);
   });
 
+  it('is subtracted from a small labelled number', () => {
+    expect(getLastResultText(['fee = 2', 'lunch 12 - fee'])).toBe('10');
+  });
+
   it('splits a hyphenated word', () => {
     expect(getLastResultText(['price = 100', 'price-5'])).toBe('95');
   });

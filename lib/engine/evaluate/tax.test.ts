@@ -1,12 +1,17 @@
 import { getResultText } from '@/test/support/engineResults';
 
 describe('tax phrases', () => {
-  it.each(['298 税込', '298 税込み', '298+税', '298 +消費税', '298 +tax', '298円(+税)'])(
-    'adds tax in each spelling: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('327');
-    },
-  );
+  it.each([
+    '298 税込',
+    '298 税込み',
+    '298+税',
+    '298 +消費税',
+    '298 +tax',
+    '298円(+税)',
+    '298 税込くらい',
+  ])('adds tax in each spelling: %s', (line) => {
+    expect(getResultText(line)).toBe('327');
+  });
 
   it('removes tax', () => {
     expect(getResultText('2000 税抜')).toBe('1,818');

@@ -55,6 +55,7 @@ describe('quantities', () => {
     ['5 ft 6 in', '5.5 ft'],
     ['2時間15分', '2.25 h'],
     ['3時間半', '3.5 h'],
+    ['9h 45m', '9.75 h'],
   ])('joins a unit with its subunit: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });
@@ -105,6 +106,10 @@ describe('time ranges', () => {
 describe('money', () => {
   it('stays money when multiplied by a quantity', () => {
     expect(getResultText('1,100円 × 6.5h')).toBe('7,150');
+  });
+
+  it('reads a labelled price times a duration as money', () => {
+    expect(getResultText('Rent 148 × 13 weeks')).toBe('1,924');
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 import { isSumKind, setKind, type SumKind, type Token } from '../tokenize/token';
 import { DETERMINERS } from '../vocabulary/contextWords';
+import { STANDALONE_TOTAL_WORDS } from '../vocabulary/keywords';
 
 export type SumLabel = { kind: SumKind; token: Token };
 
@@ -31,6 +32,13 @@ function isInsideSentence(tokens: Token[], index: number): boolean {
 
 /** Turns each sum keyword that is no operand into a word, and returns the one that labels the line. */
 export function extractSumLabel(tokens: Token[]): SumLabel | null {
+  if (
+    tokens.length === 1 &&
+    tokens[0].kind === 'word' &&
+    STANDALONE_TOTAL_WORDS.has(tokens[0].text)
+  ) {
+    return { kind: 'total', token: tokens[0] };
+  }
   let sumLabel: SumLabel | null = null;
   tokens.forEach((token, index) => {
     if (!isSumKind(token.kind) || isOperand(tokens, index)) return;

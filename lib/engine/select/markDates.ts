@@ -67,7 +67,7 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
-  if (word && word.position !== 'text' && !(word.text === 'of' && label.at(-2)?.kind === 'word'))
+  if (word && word.position !== 'text' && !(word.kind === 'of' && label.at(-2)?.kind === 'word'))
     return false;
   const next = after[0];
   const precedesText =

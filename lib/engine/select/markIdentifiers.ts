@@ -31,7 +31,9 @@ function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): 
     isZipCode ||
     (IDENTIFIER_WORDS.has(word.text) && !isInteger(number, 2)) ||
     IDENTIFIER_ENDINGS.some((ending) => line.text.endsWith(ending, word.end)) ||
-    (isHyphenated && isInteger(number, 2) && ADDRESS_WORD.test(word.text))
+    (isHyphenated &&
+      isInteger(number, 2) &&
+      (ADDRESS_WORD.test(word.text) || ORDINAL_WORDS.has(word.text)))
   );
 }
 

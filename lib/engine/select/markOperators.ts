@@ -25,7 +25,8 @@ function isWordOperator(line: LineContext, tokens: Token[], index: number): bool
   if (!previous || !next) return false;
   if (next.kind === 'word')
     return endsOperand(previous) && !findArithmeticNeighbor(tokens, index, 1);
-  if (next.position === 'text') return false;
+  if (next.position === 'text' || (next.position === 'postfix' && token.kind !== 'plus'))
+    return false;
   if (token.kind !== 'times') {
     // In "iPhone 15 Plus $899" the word is part of a name.
     return endsOperand(previous) && !(isInteger(previous, 2) && isMoney(next));

@@ -63,12 +63,22 @@ describe('text that holds digits', () => {
     expect(getResultText(line)).toBe('');
   });
 
-  it.each(['No.12-3', '#240', 'Day 2', 'I-90', '7UP', '注文番号 250-1234', 'Card ending in 4417'])(
-    'ignores identifiers: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('');
-    },
-  );
+  it.each([
+    'No.12-3',
+    '#240',
+    'Day 2',
+    'I-90',
+    '7UP',
+    '注文番号 250-1234',
+    'Card ending in 4417',
+    'Sort code 00-11-22',
+    'レジ2-5531',
+    'Room 614',
+    '経理は内線2204',
+    'Order # 114-5529031',
+  ])('ignores identifiers: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
 
   it.each(['卵 6個', '3日目', '180℃', '3 eggs', '100円ショップ'])(
     'ignores counts outside arithmetic: %s',
@@ -81,12 +91,18 @@ describe('text that holds digits', () => {
     expect(getResultText(line)).toBe('');
   });
 
-  it.each(['table for 5', 'Flat 3 bills', '10% deposit due on signing'])(
-    'ignores numbers inside an English sentence: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('');
-    },
-  );
+  it.each([
+    'table for 5',
+    'Flat 3 bills',
+    'Dinner w/ the 5 of us',
+    'won 7-4 today',
+    'makes about 10',
+    'from the 1974 edition',
+    '3 times a week',
+    '10% deposit due on signing',
+  ])('ignores numbers inside an English sentence: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
 
   it.each([
     ['Paid 50 for gas', '50'],
@@ -127,6 +143,14 @@ describe('text that holds digits', () => {
     ['Rice - $6.49', '6.49'],
     ['牛乳 1L - 228円', '228'],
   ])('reads a spaced dash before money as a separator: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['Refund: -$20', '-20'],
+    ['Day 2: Refund -45', '-45'],
+    ['Eggs (12) -4.50', '-4.5'],
+  ])("reads a sign after a label's punctuation or detail: %s", (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });
 

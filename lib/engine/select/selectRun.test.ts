@@ -17,6 +17,7 @@ describe('expression selection', () => {
     ['2x Latte $9.00', '9'],
     ['2% milk 3.79', '3.79'],
     ['BEEF 85/15 7.86', '7.86'],
+    ['Photo 8x10 12.99', '12.99'],
   ])('prefers a price to a count in the label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });

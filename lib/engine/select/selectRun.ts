@@ -33,7 +33,9 @@ function isLabelPercent(run: Run, nextRun: Run): boolean {
 
 /** On a receipt, integers before a price with cents are a count or a code: 2 Latte 9.00. */
 function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
-  const hasOnlyIntegers = run.tokens.every((token) => isInteger(token) || token.text === '/');
+  const hasOnlyIntegers = run.tokens.every(
+    (token) => isInteger(token) || token.text === '/' || token.text === 'x',
+  );
   const isOwnItem = hasWordBefore(run) && hasWordBefore(nextRun);
   return hasOnlyIntegers && !isOwnItem && hasCents(nextRun.tokens[0]);
 }

@@ -38,12 +38,13 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
     '\\d{1,2}(?:x\\d{1,2}){1,2}(?="?[ -](?!x\\b|each|plus|minus|times)[a-z]| - [$€£])(?:[ -]in(?:ch)?\\b)?',
   idiom: '(?:24/7|50/50)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
-  streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:[a-z]+ ){1,2}(?:${STREET_TYPE})\\b`,
+  streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:\\d{0,3}[a-z]+\\.? ){1,3}(?:${STREET_TYPE})\\b`,
 });
 
 export const LITERAL_AT_LETTER = compileAlternatives({
   url: '(?:https?://|www\\.)[^ ]*|[\\w.-]{1,64}\\.(?:com|org|net|jp)/[^ ]*',
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
+  schoolGrade: '[小中高][1-6](?![\\d/.,万千百円])',
   serialNumber: 'no\\. ?\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
   monthNameAndYear: `${MONTH_NAME},? ${RECENT_YEAR}${NUMBER_END}`,
@@ -55,7 +56,7 @@ export const LITERAL_AT_LETTER = compileAlternatives({
 export const LITERAL_AT_SYMBOL = compileAlternatives({
   maskedNumber: '\\*{4}[-* ]{0,16}\\d{4}(?![\\d.,円])',
   rule: '[-−]{3,}|={2,}|\\*{2,}|\\+{3,}',
-  numberSign: '[#№](?: (?=\\d))?[^ )]+',
+  numberSign: '[#№](?: (?=\\d))?[^ ()]+',
   postalCode: '〒 ?[-−\\d]+',
   internationalPhone: '\\+\\d{1,3}[- ]\\(?\\d{1,4}\\)?[- ]\\d{3,4}[- ]\\d{4}(?!\\d)',
   areaCodePhone: '\\(\\d{2,4}\\) ?\\d{3,4}-\\d{4}(?!\\d)',

@@ -61,6 +61,7 @@ describe('operators', () => {
     ['round(2.5)', '3'],
     ['floor(-2.5)', '-3'],
     ['ceil(2.1)', '3'],
+    ['20-abs(3-8)', '15'],
   ])('applies a function: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });

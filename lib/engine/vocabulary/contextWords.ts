@@ -35,10 +35,10 @@ export const ORDINAL_WORDS =
   createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
   phase, level, lesson, option, order, item, gate, platform, terminal, exit, aisle, lane, register,
   table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
-  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, 担当, 第, その, レジ, テーブル`);
+  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, turns, aged, 担当, 第, その, レジ, テーブル`);
 
 export const YEAR_LEADING_WORDS = createWordSet(
-  'in, since, until, year, fy, spring, summer, fall, autumn, winter',
+  'in, the, her, his, my, our, since, until, year, fy, spring, summer, fall, autumn, winter',
 );
 
 /** Any integer after one of these is an identifier: ID 4821. */

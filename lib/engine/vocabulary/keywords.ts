@@ -65,6 +65,9 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
 /** Labels that never name their line, since the word keeps its meaning as a sum. */
 export const SUM_WORDS = createWordSet(['計', ...SUM_SPELLINGS.map(([, list]) => list)].join(','));
 
+/** Words that are a total only when they are alone on their line, unlike in "dim sum". */
+export const STANDALONE_TOTAL_WORDS = createWordSet('sum, totals, 総額');
+
 /** Endings that make a Japanese compound a sum: 食費合計. */
 export const SUM_ENDINGS = SUM_SPELLINGS.flatMap(([kind, list]) =>
   splitWords(list)
