@@ -43,7 +43,7 @@ export function EditorLayout({ editor, title, headerAction, notice, banner }: Pr
   const keyboard = useKeyboardControl(editor, inputRef);
   const caretLine = useCaretLine(editor);
   const result = useStore(editor, (state) => state.result);
-  const { resultHandlers, sheetLineId, closeLineSheet } = useResultActions(editor);
+  const { getCellProps, sheetLineId, closeLineSheet } = useResultActions();
   const [openSheet, setOpenSheet] = useState<'guide' | 'breakdown' | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
   useToastOffset(controlsHeight);
@@ -82,7 +82,7 @@ export function EditorLayout({ editor, title, headerAction, notice, banner }: Pr
           caretLine={caretLine}
           inputRef={inputRef}
           keyboardProps={keyboard.keyboardProps}
-          resultHandlers={resultHandlers}
+          getCellProps={getCellProps}
         />
         <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
           <PageControls editor={editor} />

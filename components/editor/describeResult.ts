@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import {
   type CalculationSettings,
   formatAmount,
+  formatLineResult,
   formatPercent,
   type LineResult,
 } from '@/lib/engine';
@@ -22,4 +23,17 @@ export function describeBadge(
   }
   if (!appliedTax) return undefined;
   return t(`editor.result.tax.${appliedTax.operation}`, { rate: formatPercent(appliedTax.rate) });
+}
+
+/** What a screen reader announces for a result. */
+export function describeResult(
+  t: TFunction,
+  line: LineResult,
+  settings: CalculationSettings,
+): string {
+  const name = getLineName(line);
+  if (line.kind === 'error') return t('editor.result.errorLabel', { name });
+  const label = t('editor.result.label', { name, result: formatLineResult(line, settings) });
+  const badgeDescription = describeBadge(t, line, settings);
+  return badgeDescription ? `${label}, ${badgeDescription}` : label;
 }

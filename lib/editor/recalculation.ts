@@ -19,7 +19,7 @@ function isLongRecalculation({ lines, result, resultRevision }: EditorState): bo
 }
 
 /**
- * Recalculates now and after each pause in editing, in slices that a newer edit cancels. Returns
+ * Recalculates at the start and after each pause in editing, in slices that a newer edit cancels. Returns
  * the function that stops it.
  */
 export function watchRecalculation(editor: EditorStore, settings: CalculationSettings): () => void {

@@ -21,7 +21,7 @@ const FOOTER_PATTERN = new RegExp(
 const RESULT_SEPARATOR = '  // = ';
 const RESULT_SUFFIX_PATTERN = / {2}\/\/ = (\?|-?[\d,.]+( \S+)?)? *$/;
 
-function formatLine(line: LineResult, settings: CalculationSettings): string {
+export function formatLineWithResult(line: LineResult, settings: CalculationSettings): string {
   const resultText = formatLineResult(line, settings);
   // A line whose own text looks like a result gets an empty one, for the import to remove instead.
   const needsSuffix = resultText !== '' || RESULT_SUFFIX_PATTERN.test(line.text);
@@ -34,7 +34,7 @@ export function formatNoteText(
   settings: CalculationSettings,
   labels: Pick<ExportLabels, 'total' | 'disclaimer'>,
 ): string {
-  const bodyText = lines.map((line) => formatLine(line, settings)).join('\n');
+  const bodyText = lines.map((line) => formatLineWithResult(line, settings)).join('\n');
   const totalLine = total ? `※ ${labels.total}: ${formatAmount(total, settings)}\n` : '';
   return `${bodyText}\n\n${FOOTER_RULE}\n${totalLine}${FOOTER_SIGNATURE}${labels.disclaimer}\n`;
 }

@@ -86,7 +86,7 @@ export const editor = {
     copyNote: 'Copy with results',
     saveAsTemplate: 'Save as template',
   },
-  templateNotice: 'Editing a template. Existing notes don’t change.',
+  templateNotice: 'Editing a template',
   notFound: {
     note: 'Note not found',
     template: 'Template not found',

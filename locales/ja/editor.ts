@@ -16,8 +16,8 @@ export const editor = {
     typedTotal: '入力した合計（{{amount}}）と計算結果が一致しません',
     copyPlain: '桁区切りなしでコピー',
     copyLine: '式と結果をコピー',
-    insertReference: 'カーソル位置に「{{name}}」を挿入',
-    insertReferenceDescription: 'この行を変えると自動で反映されます',
+    insertReference: '「{{name}}」を挿入',
+    insertReferenceDescription: 'この行の変更が反映されます',
   },
   clipboard: {
     copied: '{{text}} をコピーしました',
@@ -83,11 +83,11 @@ export const editor = {
     copyNote: '結果付きでコピー',
     saveAsTemplate: 'テンプレートとして保存',
   },
-  templateNotice: 'テンプレートを編集中（作成済みのノートは変わりません）',
+  templateNotice: 'テンプレートを編集中',
   notFound: {
     note: 'ノートが見つかりません',
     template: 'テンプレートが見つかりません',
-    message: '削除されたか、リンクが正しくないようです。',
+    message: 'すでに削除された可能性があります。',
     action: '前の画面に戻る',
   },
 };

@@ -31,6 +31,6 @@ test('writes a shopping note, fixes an error, undoes, and splits the total', asy
   await test.step('split the total', async () => {
     await editor.getTotal('2,451').tap();
     await editor.pressButtons('More people');
-    await expect(page.getByText('817', { exact: true })).toBeVisible();
+    await expect(page.getByText('817.00', { exact: true })).toBeVisible();
   });
 });

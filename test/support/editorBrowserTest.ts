@@ -30,6 +30,11 @@ function createEditorPage(page, openApp, t) {
     getButton,
     pressButtons,
     pasteText,
+    waitUntilStored: (text) =>
+      page.waitForFunction(
+        (expected) => Object.values(localStorage).join().includes(expected),
+        text,
+      ),
     longPress: (locator) => locator.click({ delay: LONG_PRESS_DURATION_MS }),
     dismissSheet: () => getButton(t('common.close')).tap({ position: { x: 10, y: 10 } }),
 

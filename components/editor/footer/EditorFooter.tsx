@@ -3,24 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useTextMetrics } from '@/components/editor/text/useTextMetrics';
 import type { CaretLine } from '@/components/editor/useCaretLine';
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_CHROME_FONT_SCALE, SPACE, TEXT_VARIANTS } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, SPACE } from '@/constants/theme';
 import { defineStyles } from '@/context/PaletteContext';
 import { useCalculationSettings } from '@/context/StoresContext';
 import type { EditorStore } from '@/lib/editor/editorState';
-import { estimateTextWidth, fitFontSize } from '@/lib/editor/resultLayout';
 import { formatAmount } from '@/lib/engine';
 
-import { LineCounts } from './LineCounts';
+import { describeLineCounts } from './describeLineCounts';
 import { RecalculationProgress } from './RecalculationProgress';
 import { SuggestionChips } from './SuggestionChips';
 
-const MAX_TOTAL_SHARE = 0.45;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
 
 type Props = { editor: EditorStore; caretLine: CaretLine; onOpenBreakdown: () => void };
@@ -30,24 +27,25 @@ export function EditorFooter({ editor, caretLine, onOpenBreakdown }: Props): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const settings = useCalculationSettings();
-  const maxTotalWidth = useTextMetrics().editorWidth * MAX_TOTAL_SHARE;
   const result = useStore(editor, (state) => (state.resultRevision === null ? null : state.result));
   const isStale = useStore(editor, (state) => state.progress !== null);
   const hasSuggestions = caretLine.suggestions.length > 0;
 
-  const totalText = result?.total ? formatAmount(result.total, settings) : '';
-  const { fontSize } = TEXT_VARIANTS.display;
+  const [status, warning] =
+    result && !isStale
+      ? describeLineCounts(t, result, caretLine.isUnfinished)
+      : [t('editor.footer.calculating')];
   const labels = !hasSuggestions && (
     <View style={styles.labels}>
       <AppText style={styles.title} {...TEXT_PROPS}>
         {t('editor.footer.total')}
       </AppText>
       <AppText variant="caption" color="mutedText" {...TEXT_PROPS}>
-        {result && !isStale ? (
-          <LineCounts result={result} isCaretLineUnfinished={caretLine.isUnfinished} />
-        ) : (
-          t('editor.footer.calculating')
-        )}
+        {status}
+        {warning && ' · '}
+        <AppText variant="caption" color="warning">
+          {warning}
+        </AppText>
       </AppText>
     </View>
   );
@@ -58,7 +56,10 @@ export function EditorFooter({ editor, caretLine, onOpenBreakdown }: Props): Rea
       {hasSuggestions && <SuggestionChips editor={editor} suggestions={caretLine.suggestions} />}
       {result?.total ? (
         <Touchable
-          aria-label={t('editor.footer.totalLabel', { total: totalText })}
+          aria-label={t('editor.footer.totalLabel', {
+            total: formatAmount(result.total, settings),
+          })}
+          aria-valuetext={warning ? `${status}, ${warning}` : status}
           aria-busy={isStale}
           accessibilityHint={t('editor.footer.breakdownHint')}
           onPress={onOpenBreakdown}
@@ -69,11 +70,8 @@ export function EditorFooter({ editor, caretLine, onOpenBreakdown }: Props): Rea
             amount={result.total}
             variant="display"
             color={isStale ? 'mutedText' : 'accent'}
-            allowFontScaling={false}
-            style={{
-              maxWidth: maxTotalWidth,
-              fontSize: fitFontSize(fontSize, estimateTextWidth(totalText), maxTotalWidth),
-            }}
+            widthShare={0.45}
+            {...TEXT_PROPS}
           />
           <Icon name="chevron-up" size={16} color="mutedText" />
         </Touchable>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import {
   getNoteText,
@@ -33,12 +33,12 @@ it('replaces selected text and sets the caret after it, once', async () => {
   expect(TextInput.prototype.setSelection.mock.calls).toEqual([[3, 3]]);
 });
 
-it('ignores a selection event that arrives after the next key', async () => {
+it('reads a selection event just after a key as a late echo on Android only', async () => {
   await renderEditor('5');
   await pressButtons('Percent', 'Multiply');
   selectText(2);
   await pressButton('Total');
-  expect(getNoteText()).toBe('5%×合計');
+  expect(getNoteText()).toBe(Platform.OS === 'android' ? '5%×合計' : '5%合計×');
 });
 
 it('gives haptic feedback for a key', async () => {

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeBadge, getLineName } from '@/components/editor/describeResult';
-import { ResultText } from '@/components/editor/ResultText';
 import { useCopyText } from '@/components/editor/useCopyText';
+import { AmountText } from '@/components/ui/AmountText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
-import { TEXT_VARIANTS } from '@/constants/theme';
 import { useCalculationSettings } from '@/context/StoresContext';
 import { formatLineResult, type LineResult } from '@/lib/engine';
+import { formatLineWithResult } from '@/lib/export/noteText';
 
 type Props = {
   line: LineResult;
@@ -24,8 +24,8 @@ export function ResultActionsSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const settings = useCalculationSettings();
   const copyText = useCopyText();
+  const { value, unit } = line;
   const plainResult = formatLineResult(line, { ...settings, thousandsSeparator: false });
-  const source = line.text.trim().replace(/\s*[=＝]$/, '');
 
   function copyAndDismiss(text: string, successMessage?: string): void {
     onDismiss();
@@ -36,7 +36,9 @@ export function ResultActionsSheet(props: Props): ReactElement {
     <BottomSheet
       title={getLineName(line)}
       subtitle={describeBadge(t, line, settings)}
-      titleAccessory={<ResultText line={line} adjustsFontSizeToFit style={TEXT_VARIANTS.display} />}
+      titleAccessory={
+        value !== null && <AmountText amount={{ value, unit }} variant="display" color="accent" />
+      }
       onDismiss={onDismiss}
     >
       <SettingsSection>
@@ -53,10 +55,7 @@ export function ResultActionsSheet(props: Props): ReactElement {
           title={t('editor.result.copyLine')}
           accessory={false}
           onPress={() =>
-            copyAndDismiss(
-              `${source} = ${formatLineResult(line, settings)}`,
-              t('editor.clipboard.copiedLine'),
-            )
+            copyAndDismiss(formatLineWithResult(line, settings), t('editor.clipboard.copiedLine'))
           }
         />
         {referenceName !== null && (

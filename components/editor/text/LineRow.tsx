@@ -5,21 +5,21 @@ import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
 import { defineStyles } from '@/context/PaletteContext';
 import type { PageRow } from '@/lib/editor/pageRows';
 
-import { ResultCell, type ResultHandlers } from './ResultCell';
+import { ResultCell, type GetCellProps } from './ResultCell';
 import type { TextMetrics } from './useTextMetrics';
 
 type Props = {
   row: PageRow;
   metrics: TextMetrics;
   columnWidth: number;
-  handlers: ResultHandlers;
+  getCellProps: GetCellProps;
   /** Set on the caret's line only. */
   caret?: { column: number; viewRef: RefObject<View | null>; isLineUnfinished: boolean };
 };
 
 /** An invisible copy of the line, which wraps as the input does, and its result beside it. */
 export const LineRow = memo(function LineRow(props: Props) {
-  const { row, metrics, columnWidth, handlers, caret } = props;
+  const { row, metrics, columnWidth, getCellProps, caret } = props;
   const { id, text, highlights, result, resultWidthEm } = row;
   const styles = useStyles();
   const hasResult = result !== null && result.kind !== 'none' && !caret?.isLineUnfinished;
@@ -45,7 +45,7 @@ export const LineRow = memo(function LineRow(props: Props) {
           widthEm={resultWidthEm}
           columnWidth={columnWidth}
           metrics={metrics}
-          handlers={handlers}
+          getCellProps={getCellProps}
         />
       )}
     </View>

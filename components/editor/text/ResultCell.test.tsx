@@ -49,7 +49,7 @@ describe('a result', () => {
 describe('a long press on a result', () => {
   it.each([
     [/^Copy without separators/, '3600'],
-    ['Copy line with result', 'lunch 1,200 × 3 = 3,600'],
+    ['Copy line with result', 'lunch 1,200 × 3  // = 3,600'],
   ])('offers %s', async (actionName, expectedText) => {
     await renderEditor('lunch 1,200 × 3');
     await longPressButton('lunch: 3,600');

@@ -1,29 +1,24 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describeBadge, getLineName } from '@/components/editor/describeResult';
 import { ResultText } from '@/components/editor/ResultText';
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
-import { useCalculationSettings } from '@/context/StoresContext';
 import {
   BADGE_FONT_RATIO,
   fitFontSize,
   getResultBadge,
   RESULT_CELL_PADDING,
 } from '@/lib/editor/resultLayout';
-import { formatLineResult, type LineResult } from '@/lib/engine';
+import type { LineResult } from '@/lib/engine';
 
 import type { TextMetrics } from './useTextMetrics';
 
 const RIGHT_PADDING = 14;
 
-export type ResultHandlers = {
-  onPress: (lineId: number) => void;
-  onLongPress: (lineId: number) => void;
-};
+/** Returns a cell's labels and handlers, so that each of a page's 500 cells needs no hooks for them. */
+export type GetCellProps = (lineId: number, line: LineResult) => TouchableProps;
 
 type Props = {
   lineId: number;
@@ -31,30 +26,16 @@ type Props = {
   widthEm: number;
   columnWidth: number;
   metrics: TextMetrics;
-  handlers: ResultHandlers;
+  getCellProps: GetCellProps;
 };
 
 export const ResultCell = memo(function ResultCell(props: Props) {
-  const { lineId, line, widthEm, columnWidth, metrics, handlers } = props;
-  const { t } = useTranslation();
-  const settings = useCalculationSettings();
+  const { lineId, line, widthEm, columnWidth, metrics, getCellProps } = props;
   const fontSize = fitFontSize(metrics.fontSize, widthEm, columnWidth - RESULT_CELL_PADDING);
   const badge = getResultBadge(line);
-
-  const isError = line.kind === 'error';
-  const name = getLineName(line);
-  const label = isError
-    ? t('editor.result.errorLabel', { name })
-    : t('editor.result.label', { name, result: formatLineResult(line, settings) });
-
   return (
     <Touchable
-      aria-label={badge === '' ? label : `${label}, ${describeBadge(t, line, settings)}`}
-      accessibilityHint={t(isError ? 'editor.result.errorHint' : 'editor.result.copyHint')}
-      accessibilityActions={[{ name: 'longpress', label: t('editor.result.moreActions') }]}
-      onAccessibilityAction={() => handlers.onLongPress(lineId)}
-      onPress={() => handlers.onPress(lineId)}
-      onLongPress={() => handlers.onLongPress(lineId)}
+      {...getCellProps(lineId, line)}
       style={[styles.cell, { width: columnWidth, height: metrics.lineHeight }]}
     >
       {badge !== '' && (

@@ -13,7 +13,7 @@ import { getResultColumnWidth } from '@/lib/editor/resultLayout';
 
 import { LineRow } from './LineRow';
 import { type KeyboardProps, NoteInput } from './NoteInput';
-import type { ResultHandlers } from './ResultCell';
+import type { GetCellProps } from './ResultCell';
 import { useCaretScroll } from './useCaretScroll';
 import { useTextMetrics } from './useTextMetrics';
 
@@ -25,12 +25,12 @@ type Props = {
   caretLine: CaretLine;
   inputRef: RefObject<TextInput | null>;
   keyboardProps: KeyboardProps;
-  resultHandlers: ResultHandlers;
+  getCellProps: GetCellProps;
 };
 
 /** The input lies over the rows in one scroll view, so text and results cannot drift apart. */
 export function TextArea(props: Props): ReactElement {
-  const { editor, caretLine, inputRef, keyboardProps, resultHandlers } = props;
+  const { editor, caretLine, inputRef, keyboardProps, getCellProps } = props;
   const styles = useStyles();
   const metrics = useTextMetrics();
   const settings = useCalculationSettings();
@@ -75,7 +75,7 @@ export function TextArea(props: Props): ReactElement {
             row={row}
             metrics={metrics}
             columnWidth={columnWidth}
-            handlers={resultHandlers}
+            getCellProps={getCellProps}
             caret={index === caretRowIndex ? caret : undefined}
           />
         ))}

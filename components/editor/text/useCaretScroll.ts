@@ -7,14 +7,14 @@ import type { EditorStore } from '@/lib/editor/editorState';
 const SCROLL_DELAY_MS = 50;
 
 type CaretScroll = {
-  scrollProps: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+  scrollProps: ScrollViewProps;
   scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   /** For a view whose bottom edge is that of the caret's wrapped row. */
   caretRef: RefObject<View | null>;
 };
 
-/** Scrolls the caret's row into view when the caret moves or a keyboard shrinks the viewport. */
+/** Scrolls the caret's row into view when the caret moves or, while editing, the layout changes. */
 export function useCaretScroll(editor: EditorStore, lineHeight: number): CaretScroll {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -48,6 +48,10 @@ export function useCaretScroll(editor: EditorStore, lineHeight: number): CaretSc
     [editor, scheduleScroll],
   );
 
+  function handleResize(): void {
+    if (editor.getState().isEditing) scheduleScroll();
+  }
+
   return {
     scrollRef,
     contentRef,
@@ -59,8 +63,9 @@ export function useCaretScroll(editor: EditorStore, lineHeight: number): CaretSc
       },
       onLayout({ nativeEvent }) {
         viewport.current.height = nativeEvent.layout.height;
-        if (editor.getState().isEditing) scheduleScroll();
+        handleResize();
       },
+      onContentSizeChange: handleResize,
     },
   };
 }

@@ -1,11 +1,11 @@
 import { type RefObject, useEffect, useRef } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 
 import type { EditorStore } from '@/lib/editor/editorState';
 import type { InputState } from '@/lib/editor/textEdits';
 
-/** Android reports the selection after each programmatic edit, possibly after the next one. */
-const ECHO_TIMEOUT_MS = 200;
+/** Only Android reports the selection after each programmatic edit, possibly after the next one. */
+const ECHO_TIMEOUT_MS = Platform.OS === 'android' ? 200 : 0;
 
 /** When their text is replaced, both native inputs keep the caret's distance from its end. */
 function isCaretPreserved(previous: InputState, next: InputState): boolean {
