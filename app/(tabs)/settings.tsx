@@ -8,22 +8,29 @@ import { AboutSection } from '@/components/settings/AboutSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { CalculationSections } from '@/components/settings/CalculationSections';
 import { DataSection } from '@/components/settings/DataSection';
+import { LoadFailureView } from '@/components/ui/LoadFailureView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { SPACE } from '@/constants/theme';
+import { useSettingsStore } from '@/context/StoresContext';
 
 export default function SettingsRoute(): ReactElement {
   const { t } = useTranslation();
+  const hasLoadFailed = useSettingsStore((state) => state.status === 'failed');
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
     <TabScreen title={t('settings.title')}>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <CalculationSections />
-        <AdSettingsSection />
-        <AppearanceSection />
-        <DataSection />
-        <AboutSection />
-      </ScrollView>
+      {hasLoadFailed ? (
+        <LoadFailureView title={t('settings.loadFailed')} />
+      ) : (
+        <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+          <CalculationSections />
+          <AdSettingsSection />
+          <AppearanceSection />
+          <DataSection />
+          <AboutSection />
+        </ScrollView>
+      )}
     </TabScreen>
   );
 }

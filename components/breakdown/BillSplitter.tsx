@@ -114,5 +114,5 @@ const useStyles = defineStyles((palette) => ({
   headCount: { minWidth: 46, textAlign: 'center' },
   steps: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   outcome: { paddingTop: SPACE.xs },
-  amountEach: { maxWidth: '100%', fontSize: 32 },
+  amountEach: { fontSize: 32 },
 }));

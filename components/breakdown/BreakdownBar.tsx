@@ -29,6 +29,7 @@ export function BreakdownBar({ row }: { row: BreakdownRow }): ReactElement {
           amount={row.amount}
           variant="label"
           color={row.kind === 'discounts' ? 'success' : 'text'}
+          widthShare={0.45}
           style={styles.amount}
         />
       </View>
@@ -43,7 +44,7 @@ const useStyles = defineStyles((palette) => ({
   row: { gap: 6, paddingBottom: 2 },
   texts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   label: { flex: 1 },
-  amount: { minWidth: 68, maxWidth: '55%', textAlign: 'right' },
+  amount: { minWidth: 68, textAlign: 'right' },
   track: { borderRadius: RADIUS.pill, backgroundColor: palette.accentTint },
   fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: RADIUS.pill },
   line: { backgroundColor: palette.accent },

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -45,9 +44,7 @@ export function BreakdownSheet({ title, result, onDismiss }: Props): ReactElemen
   return (
     <BottomSheet
       title={t('breakdown.title')}
-      titleAccessory={
-        <AmountText amount={total} variant="display" color="accent" style={styles.total} />
-      }
+      titleAccessory={<AmountText amount={total} variant="display" color="accent" />}
       footer={<ShareTextButton text={message} />}
       onDismiss={onDismiss}
     >
@@ -58,5 +55,3 @@ export function BreakdownSheet({ title, result, onDismiss }: Props): ReactElemen
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ total: { maxWidth: '100%' } });

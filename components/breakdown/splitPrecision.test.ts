@@ -7,6 +7,7 @@ it.each([
   ['$120', 'ja', '0.01'],
   ['3,000', 'ja', '1'],
   ['3,000', 'en', '0.01'],
+  ['168,690', 'en', '1'],
   ['42.79', 'ja', '0.01'],
   ['3,000\n※ $ は使えない', 'ja', '1'],
 ])('splits %j in %s down to a step of %s', (body, language, expectedStep) => {

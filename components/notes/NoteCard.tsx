@@ -48,7 +48,7 @@ export function NoteCard({ note, dateText, matchingLine, ...touchableProps }: Pr
             </AppText>
           )}
           {total && (
-            <AmountText amount={total} variant="headline" color="accent" style={styles.total} />
+            <AmountText amount={total} variant="headline" color="accent" widthShare={0.55} />
           )}
         </View>
         <View style={styles.row}>
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
-  total: { maxWidth: '65%' },
 });

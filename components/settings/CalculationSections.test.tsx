@@ -53,6 +53,16 @@ it.each(['100.1', '-1', 'ten', ''])('refuses the rate "%s" inline', async (text)
   expect(getRow('Tax rate')).toHaveTextContent(/10%/);
 });
 
+it('shows a failed load as a failure, not as the defaults', async () => {
+  const services = await openSettings();
+  services.storage.readFailureCount = Infinity;
+
+  await restartApp(services);
+  await openTab('Settings');
+
+  expect(screen.getByRole('heading', { name: 'Couldn’t load your settings' })).toBeOnTheScreen();
+});
+
 it('keeps a rate after a restart', async () => {
   const services = await openSettings();
   await enterRate('Reduced rate', '5');

@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  loadFailed: 'Couldn’t load your settings',
   sections: {
     tax: 'Tax',
     numbers: 'Numbers',

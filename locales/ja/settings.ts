@@ -1,5 +1,6 @@
 export const settings = {
   title: '設定',
+  loadFailed: '設定を読み込めません',
   sections: {
     tax: '消費税',
     numbers: '数値の表示',

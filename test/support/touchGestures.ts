@@ -1,4 +1,5 @@
 const STEP_COUNT = 6;
+const HOLD_DURATION_MS = 150;
 
 /** Drags a finger `distance` px from the centre of `locator`. Playwright itself can only tap. */
 export async function dragHorizontally(locator, distance, beforeRelease = async () => {}) {
@@ -13,6 +14,8 @@ export async function dragHorizontally(locator, distance, beforeRelease = async 
   for (let step = 1; step <= STEP_COUNT; step++) {
     await dispatchTouch('touchMove', [{ x: x + (distance * step) / STEP_COUNT, y }]);
   }
+  // A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
+  await locator.page().waitForTimeout(HOLD_DURATION_MS);
   await beforeRelease();
   await dispatchTouch('touchEnd', []);
 }
