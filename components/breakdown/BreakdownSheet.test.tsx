@@ -34,7 +34,7 @@ describe('bars', () => {
   it('groups the discounts', async () => {
     await openBreakdown('Shoes 100\nCoupon -10\nPoints -5');
 
-    expect(getVisibleTexts(/^(Discounts.*|-15)$/)).toEqual(['Discounts and deductions', '-15']);
+    expect(getVisibleTexts(/^(Deductions|-15)$/)).toEqual(['Deductions', '-15']);
   });
 
   it('does not show a small share as 0%', async () => {

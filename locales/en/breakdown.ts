@@ -4,7 +4,7 @@ export const breakdown = {
   noTotalMessage: 'Write some amounts, or quantities of one kind, to see them here.',
   otherLines_one: '{{count}} other line',
   otherLines_other: '{{count}} other lines',
-  discounts: 'Discounts and deductions',
+  discounts: 'Deductions',
   total: 'Total',
   split: 'Split',
   headCount: '{{headCount}}',
