@@ -26,10 +26,11 @@ module.exports = defineConfig([
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['index', 'sibling']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',

@@ -1,9 +1,10 @@
 import type { SumRange } from '../parse/expression';
 import type { LineKind } from '../types';
-import { createSegment, type Segment } from './segment';
-import { mergeTallies, type Tally } from './tally';
 import type { Value } from '../values/value';
 import type { Unit } from '../vocabulary/units';
+
+import { createSegment, type Segment } from './segment';
+import { mergeTallies, type Tally } from './tally';
 
 /** The results of the lines evaluated so far. Values are summed only when a line reads a sum. */
 export class Ledger {

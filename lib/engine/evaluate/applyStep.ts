@@ -1,5 +1,4 @@
 import { LineError } from '../errors';
-import type { Scope } from './scope';
 import type { Step, TaxStep } from '../parse/expression';
 import { convertAmount, negateValue, requireUnitless } from '../values/arithmetic';
 import {
@@ -13,6 +12,8 @@ import {
 } from '../values/decimal';
 import { copyValue, createValue, type Value } from '../values/value';
 import { CURRENCIES_WITH_CENTS } from '../vocabulary/currencies';
+
+import type { Scope } from './scope';
 
 const TAX_FORMULAS = {
   add: (amount: Decimal, rate: Decimal): Decimal => amount.times(ONE.plus(rate)),
@@ -41,8 +42,9 @@ export function applyStep(
 ): Value {
   switch (step.type) {
     case 'convert':
-      if (value.unit?.dimension !== step.unit.dimension)
+      if (value.unit?.dimension !== step.unit.dimension) {
         throw new LineError('incompatibleConversion');
+      }
       return { ...value, amount: convertAmount(value, step.unit), unit: step.unit };
     case 'tax':
       return applyTax(value, step, scope);

@@ -1,11 +1,12 @@
 import { LineError, requireLineError } from '../errors';
-import { applyStep } from './applyStep';
-import type { Scope } from './scope';
-import { countValues, sumTally } from './tally';
 import type { Chain, Expression, Step } from '../parse/expression';
 import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
+
+import { applyStep } from './applyStep';
+import type { Scope } from './scope';
+import { countValues, sumTally } from './tally';
 
 const subtractValues = (left: Value, right: Value): Value => addValues(left, right, 'minus');
 
@@ -19,41 +20,55 @@ const BINARY_OPERATIONS = {
   discount: subtractValues,
 };
 
-function computeChain(chain: Chain, scope: Scope): Value {
-  let value = computeValue(chain.first, scope);
-  // A phrase covers the terms back to the previous phrase of its type, so 100 税込 + 200 税込
-  // taxes the 100 once. This holds, by type, the value up to those terms; null until one is added.
-  let coveredValues: Map<Step['type'], Value | null> | null = null;
+const PHRASE_TYPES = new Set<Step['type']>(['tax', 'discount', 'markup']);
 
-  for (let index = 0; index < chain.steps.length; index++) {
-    const step = chain.steps[index];
+/**
+ * A phrase covers the terms back to the previous phrase of its type, so 100 税込 + 200 税込 taxes
+ * the 100 once. For each type used so far, this holds the value before those terms, or null while
+ * no term follows the phrase.
+ */
+type CoveredValues = Map<Step['type'], Value | null>;
+
+function computeStep(
+  value: Value,
+  step: Step,
+  scope: Scope,
+  coveredValues: CoveredValues | null,
+): Value {
+  if (!('operand' in step)) return applyStep(value, step, scope);
+  const operand = computeValue(step.operand, scope);
+  if (coveredValues && (step.type === 'plus' || step.type === 'minus') && !operand.isPercent) {
+    for (const [type, covered] of coveredValues) coveredValues.set(type, covered ?? value);
+  }
+  return BINARY_OPERATIONS[step.type](value, operand);
+}
+
+function computeChain({ first, steps }: Chain, scope: Scope): Value {
+  let value = computeValue(first, scope);
+  let coveredValues: CoveredValues | null = null;
+  for (let index = 0; index < steps.length; index++) {
+    const step = steps[index];
     const covered = coveredValues?.get(step.type);
     try {
-      const base = covered ? subtractValues(value, covered) : value;
-      if ('operand' in step) {
-        const operand = computeValue(step.operand, scope);
-        const addsTerm = (step.type === 'plus' || step.type === 'minus') && !operand.isPercent;
-        if (coveredValues && addsTerm) {
-          for (const [type, known] of coveredValues) coveredValues.set(type, known ?? value);
-        }
-        value = BINARY_OPERATIONS[step.type](base, operand);
-      } else {
-        value = applyStep(base, step, scope);
-      }
-      if (covered) value = addValues(covered, value);
+      value = covered
+        ? addValues(
+            covered,
+            computeStep(subtractValues(value, covered), step, scope, coveredValues),
+          )
+        : computeStep(value, step, scope, coveredValues);
       checkRange(value.amount);
     } catch (error) {
+      // An operation does not know its position, so its error gets the spans of its two sides here.
       const { spans } = requireLineError(error);
-      const left = { start: chain.first.start, end: (chain.steps[index - 1] ?? chain.first).end };
-      if (spans.length === 0) spans.push(left, step);
+      if (spans.length === 0) {
+        spans.push({ start: first.start, end: (steps[index - 1] ?? first).end }, step);
+      }
       throw error;
     }
     if (PHRASE_TYPES.has(step.type)) (coveredValues ??= new Map()).set(step.type, null);
   }
   return value;
 }
-
-const PHRASE_TYPES = new Set<Step['type']>(['tax', 'discount', 'markup']);
 
 function computeSum(sum: Extract<Expression, { type: 'sum' }>, scope: Scope): Value {
   const tally = scope.getLedger().getTally(sum.range);

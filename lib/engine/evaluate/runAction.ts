@@ -1,8 +1,9 @@
-import { computeValue } from './computeValue';
-import type { Scope } from './scope';
 import type { Action } from '../parse/statement';
 import { convertAmount } from '../values/arithmetic';
 import type { Value } from '../values/value';
+
+import { computeValue } from './computeValue';
+import type { Scope } from './scope';
 
 export type Outcome = {
   kind: 'value' | 'assignment' | 'total';

@@ -1,7 +1,8 @@
 import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings } from '../types';
-import type { Ledger } from './Ledger';
 import type { Value } from '../values/value';
+
+import type { Ledger } from './Ledger';
 
 /** `value` is null for a forward name, and for a name whose line failed. */
 export type Binding = { kind: BindingKind; value: Value | null };

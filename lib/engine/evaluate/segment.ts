@@ -1,5 +1,6 @@
-import { type Tally, updateTally } from './tally';
 import type { Value } from '../values/value';
+
+import { type Tally, updateTally } from './tally';
 
 /** The value lines between two lines that read a sum. */
 export type Segment = { values: Value[]; tally: Tally };

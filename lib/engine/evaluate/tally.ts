@@ -16,8 +16,9 @@ const EMPTY_SUM = new UnboundedDecimal(0);
 function getGroup(groups: Group[], { unit, currency, hasDecimals }: Value | Group): Group {
   for (let index = 0; index < groups.length; index++) {
     const group = groups[index];
-    if (group.unit === unit && group.currency === currency && group.hasDecimals === hasDecimals)
+    if (group.unit === unit && group.currency === currency && group.hasDecimals === hasDecimals) {
       return group;
+    }
   }
   const group = { unit, currency, hasDecimals, sum: EMPTY_SUM, count: 0 };
   groups.push(group);
@@ -86,8 +87,9 @@ function checkUnits(tally: Tally, targetUnit: Unit | null, span: Span): Unit | n
 /** Different units add up only when `targetUnit` is given. Errors point at `span`. */
 export function sumTally(tally: Tally, targetUnit: Unit | null, span: Span): Value {
   const currencies = listCurrencies(tally);
-  if (currencies.length > 1)
+  if (currencies.length > 1) {
     throw new LineError('currencyMismatch', [span], { subjects: currencies });
+  }
   const unit = checkUnits(tally, targetUnit, span);
   const sum = tally.reduce(
     (partialSum, group) => partialSum.plus(convertAmount(createValue(group.sum, group.unit), unit)),

@@ -1,5 +1,4 @@
-import { ERROR_KIND_BY_CAUSE, requireLineError } from '../errors';
-import type { Dependency, LineRecord } from './lineRecord';
+import { requireLineError } from '../errors';
 import { createDiagnostic } from '../evaluate/createDiagnostic';
 import { Ledger } from '../evaluate/Ledger';
 import { type Outcome, runAction } from '../evaluate/runAction';
@@ -8,39 +7,12 @@ import { parseSource } from '../parse/parseSource';
 import type { Statement } from '../parse/statement';
 import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings, Diagnostic, LineResult } from '../types';
-import { areValuesEqual, toAmount, type Value } from '../values/value';
+import { areValuesEqual, type Value } from '../values/value';
+
+import { createLineResult, getOnlyTax } from './createLineResult';
+import type { Dependency, LineRecord } from './lineRecord';
 
 const RULED_LINE = /^\s*[^\s\wぁ-鿿]{3,}\s*$/;
-
-function getOnlyTax([first, ...others]: AppliedTax[]): AppliedTax | null {
-  const isUniform = others.every(
-    (tax) => tax.rate === first.rate && tax.operation === first.operation,
-  );
-  return isUniform ? first : null;
-}
-
-function createLineResult(
-  index: number,
-  text: string,
-  statement: Statement,
-  outcome: Outcome | null,
-  diagnostic: Diagnostic | null,
-): LineResult {
-  const isText = !outcome && !diagnostic;
-  return {
-    index,
-    text,
-    label: isText ? text.trim() : statement.label,
-    expression: isText ? '' : statement.expressionText,
-    kind: outcome?.kind ?? (isText ? 'none' : 'error'),
-    value: outcome?.value.amount.toFixed() ?? null,
-    unit: outcome?.value.unit?.symbol ?? null,
-    error: diagnostic && ERROR_KIND_BY_CAUSE[diagnostic.cause],
-    diagnostic,
-    appliedTax: null,
-    typedTotal: outcome?.typedValue ? toAmount(outcome.typedValue) : null,
-  };
-}
 
 function createBinding(
   kind: BindingKind,
@@ -157,7 +129,9 @@ export class LineEvaluator implements Scope {
   private commitRecord({ result, statement, value, binding }: LineRecord): void {
     if (binding && statement.name !== null) this.bindings.set(statement.name, binding);
     this.ledger.recordResult(result.kind, value);
-    if (result.kind === 'none' && this.ledger.isBelowTotal)
+    // A receipt's payment lines continue below a rule, but not below other text.
+    if (result.kind === 'none' && this.ledger.isBelowTotal) {
       this.ledger.isBelowTotal = RULED_LINE.test(result.text);
+    }
   }
 }

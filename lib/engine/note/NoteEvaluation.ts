@@ -3,6 +3,7 @@ import type { Segment } from '../evaluate/segment';
 import { findAssignedName } from '../parse/parseSource';
 import { splitLines } from '../splitLines';
 import type { CalculationSettings, LineResult, NoteResult } from '../types';
+
 import { LineEvaluator } from './LineEvaluator';
 import type { LineRecord } from './lineRecord';
 import { matchRecords } from './matchRecords';

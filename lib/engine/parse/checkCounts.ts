@@ -32,13 +32,15 @@ function getPeriod(token: Token): string | undefined {
 /** $50/month × 2 years is not 100. */
 function checkPeriods(rate: Token, duration: Token): void {
   const periods = [getPeriod(rate), getPeriod(duration)];
-  if (periods.every(Boolean) && periods[0] !== periods[1])
+  if (periods.every(Boolean) && periods[0] !== periods[1]) {
     throw new LineError('periodMismatch', [rate, duration]);
+  }
 }
 
 /** Rejects arithmetic in which skipping a counter gives a wrong number. */
 export function checkCounts(run: Token[]): void {
   checkCountTerms(run);
-  if (run.length === 4 && run[1].kind === 'per' && run[2].kind === 'times')
+  if (run.length === 4 && run[1].kind === 'per' && run[2].kind === 'times') {
     checkPeriods(run[1], run[3]);
+  }
 }

@@ -1,14 +1,14 @@
 import { LineError } from '../errors';
+import { getSpan, isPercent, isPrice } from '../select/tokenQueries';
+import type { Assignment } from '../tokenize/lineStructure';
+import { isSumKind } from '../tokenize/token';
+import { DEDUCTION_LABELS, hasPaymentWord, isRestatementLabel } from '../vocabulary/labels';
+
 import { createChain, createSum } from './expression';
 import { parseExpression } from './parseExpression';
 import { parseSectionAdjustment } from './parseSectionAdjustment';
 import { parseLabelledSum, parseSumArithmetic } from './parseSumLine';
 import type { Action, MarkedLine } from './statement';
-import { getRunSpan } from '../select/selectRun';
-import { isPercent, isPrice } from '../select/tokenQueries';
-import type { Assignment } from '../tokenize/lineStructure';
-import { isSumKind } from '../tokenize/token';
-import { DEDUCTION_LABELS, hasPaymentWord, isRestatementLabel } from '../vocabulary/labels';
 
 function parseAssignment(
   { tokens, run }: MarkedLine,
@@ -31,8 +31,8 @@ function parseItem({ run, label }: MarkedLine): Action {
     return {
       type: 'value',
       expression: createChain(expression, [
-        { type: 'abs', ...getRunSpan(run) },
-        { type: 'negate', ...getRunSpan(run) },
+        { type: 'abs', ...getSpan(run) },
+        { type: 'negate', ...getSpan(run) },
       ]),
     };
   }

@@ -9,6 +9,9 @@
  * primary    = amount | name | "前" | sum [conversion] | function primary | "(" chain ")"
  */
 import { LineError } from '../errors';
+import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
+import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
+
 import {
   type BinaryOperator,
   createBinaryStep,
@@ -25,8 +28,6 @@ import {
   createTaxStep,
 } from './phraseSteps';
 import { TokenCursor } from './TokenCursor';
-import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
-import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
 
 type OperatorTable = Partial<Record<TokenKind, BinaryOperator>>;
 
@@ -58,8 +59,9 @@ function parseGroup(cursor: TokenCursor, open: Token): Expression {
     const fix = { start: inner.end, end: inner.end, replacement: ')' };
     throw new LineError('unclosedParenthesis', [{ start: open.start, end: inner.end }], { fix });
   }
-  if (cursor.next.kind !== 'close')
+  if (cursor.next.kind !== 'close') {
     throw createUnexpectedTokenError(cursor.next, cursor.peekToken(-1));
+  }
   return { type: 'chain', first: inner, steps: [], start: open.start, end: cursor.takeToken().end };
 }
 
@@ -114,8 +116,9 @@ function parseAdjustment(cursor: TokenCursor): Step & { operand: Expression } {
 }
 
 function parsePhrase(cursor: TokenCursor, token: Token): Step | null {
-  if (token.position === 'operand' && isAdjustment(cursor.peekToken(1)))
+  if (token.position === 'operand' && isAdjustment(cursor.peekToken(1))) {
     return parseAdjustment(cursor);
+  }
   if (token.kind === 'discount') {
     cursor.takeToken();
     return createBinaryStep('discount', parseUnary(cursor));
@@ -154,7 +157,7 @@ function parseProduct(cursor: TokenCursor): Expression {
   const first = isAdjustment(cursor.peekToken(1))
     ? parseLeadingAdjustment(cursor)
     : parseUnary(cursor);
-  return createChain(first, parseFactors(cursor, []));
+  return cursor.next ? createChain(first, parseFactors(cursor, [])) : first;
 }
 
 function parseChain(cursor: TokenCursor): Expression {

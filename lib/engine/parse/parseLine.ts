@@ -1,12 +1,9 @@
 import { requireLineError } from '../errors';
 import { sliceSource } from '../normalize';
-import { checkCounts } from './checkCounts';
-import { parseAction } from './parseAction';
-import { EMPTY_LABEL, readLabel } from './readLabel';
-import type { Action, MarkedLine, Statement } from './statement';
 import { isPureArithmetic } from '../select/isPureArithmetic';
 import { markText } from '../select/markText';
-import { getRunSpan, selectRun } from '../select/selectRun';
+import { selectRun } from '../select/selectRun';
+import { getSpan } from '../select/tokenQueries';
 import {
   findAssignment,
   findCommentStart,
@@ -17,6 +14,11 @@ import type { LineContext } from '../tokenize/token';
 import { tokenizeLine } from '../tokenize/tokenizeLine';
 import type { Span } from '../types';
 import { SUM_WORDS } from '../vocabulary/keywords';
+
+import { checkCounts } from './checkCounts';
+import { parseAction } from './parseAction';
+import { EMPTY_LABEL, readLabel } from './readLabel';
+import type { Action, MarkedLine, Statement } from './statement';
 
 export type ParsedLine = {
   statement: Statement;
@@ -41,7 +43,7 @@ function createStatement(
   content: Span,
 ): Statement {
   const { run, label, sumLabel, assignment } = marked;
-  const expressionSpan = run.length > 0 ? getRunSpan(run) : (sumLabel?.token ?? content);
+  const expressionSpan = run.length > 0 ? getSpan(run) : (sumLabel?.token ?? content);
   const labelName = label.name === '' || SUM_WORDS.has(label.name) ? null : label.name;
   const labelKind = label.isDashed ? 'dashedLabel' : 'label';
   return {

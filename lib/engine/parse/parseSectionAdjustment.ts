@@ -1,11 +1,11 @@
+import { getSpan, isPercent } from '../select/tokenQueries';
+import type { Token } from '../tokenize/token';
+import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
+
 import { createBinaryStep, createChain, createSum, type Step } from './expression';
 import { parseExpression } from './parseExpression';
 import { createTaxStep } from './phraseSteps';
 import type { Action, MarkedLine } from './statement';
-import { getRunSpan } from '../select/selectRun';
-import { isPercent } from '../select/tokenQueries';
-import type { Token } from '../tokenize/token';
-import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
 
 const REDUCED_RATE_WORD = / ?軽減(?:税率)? ?/;
 
@@ -29,13 +29,13 @@ function parseDiscountSteps({ run, label }: MarkedLine): Step[] | null {
   if (operands.length !== 1 || !isPercent(operands[0])) return null;
   const isDiscount = label.name === '' ? run[1]?.kind === 'off' : hasDiscountWord(label.name);
   return isDiscount
-    ? [createBinaryStep('times', parseExpression(operands)), { type: 'negate', ...getRunSpan(run) }]
+    ? [createBinaryStep('times', parseExpression(operands)), { type: 'negate', ...getSpan(run) }]
     : null;
 }
 
 /** 消費税, Tax 8% or 割引 10% alone on a line applies to the section's sum, as on a receipt. */
 export function parseSectionAdjustment(line: MarkedLine): Action | null {
-  if (line.run.length > 2) return null;
+  if (line.run.length > 2 || line.run[0]?.value?.isPercent === false) return null;
   const steps = parseTaxSteps(line) ?? parseDiscountSteps(line);
   if (!steps) return null;
   const expression = createChain(createSum('total', steps[0]), steps);

@@ -1,9 +1,10 @@
 import { LineError } from '../errors';
 import { normalizeLine } from '../normalize';
-import { parseLine } from './parseLine';
-import type { Statement } from './statement';
 import { findAssignment, findContentStart } from '../tokenize/lineStructure';
 import type { LineContext } from '../tokenize/token';
+
+import { parseLine } from './parseLine';
+import type { Statement } from './statement';
 
 export const MAX_LINE_LENGTH = 10_000;
 /** Longer than any list marker and name together. */

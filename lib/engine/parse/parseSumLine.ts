@@ -1,11 +1,12 @@
 import { LineError } from '../errors';
-import { createSum, type SumRange } from './expression';
-import { parseExpression } from './parseExpression';
-import type { Action, MarkedLine } from './statement';
 import type { SumLabel } from '../select/extractSumLabel';
 import { endsOperand, isEnglishWord, isMoney } from '../select/tokenQueries';
 import { isSumKind, type SumKind, type Token, type TokenKind } from '../tokenize/token';
 import { SUM_QUALIFIERS } from '../vocabulary/labels';
+
+import { createSum, type SumRange } from './expression';
+import { parseExpression } from './parseExpression';
+import type { Action, MarkedLine } from './statement';
 
 /** Alone on a line, these cover only the lines not yet summed, even if there are none. */
 const OPEN_RANGES: Partial<Record<SumKind, SumRange>> = {

@@ -1,9 +1,10 @@
 import { LineError } from '../errors';
 import type { Token, TokenKind } from '../tokenize/token';
 import type { Span, TaxOperation } from '../types';
-import { createBinaryStep, createLiteral, type Step, type TaxStep } from './expression';
 import { ExactDecimal, ONE, ONE_HALF, type RoundingMode } from '../values/decimal';
 import { createValue } from '../values/value';
+
+import { createBinaryStep, createLiteral, type Step, type TaxStep } from './expression';
 
 const FIFTY_PERCENT = { ...createValue(ONE_HALF), isPercent: true };
 

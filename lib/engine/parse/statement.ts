@@ -3,6 +3,7 @@ import type { SumLabel } from '../select/extractSumLabel';
 import type { Assignment } from '../tokenize/lineStructure';
 import type { Token } from '../tokenize/token';
 import type { Span } from '../types';
+
 import type { Expression } from './expression';
 import type { Label } from './readLabel';
 

@@ -1,11 +1,12 @@
 import { normalizeLine, toSourceSpan } from '../normalize';
-import { findBinding } from './names';
 import { type ParsedLine, parseLine } from '../parse/parseLine';
 import { MAX_LINE_LENGTH } from '../parse/parseSource';
 import { isHeading } from '../tokenize/lineStructure';
 import type { LineContext, Token } from '../tokenize/token';
 import type { Highlight, HighlightRole, NoteResult } from '../types';
 import { SYMBOLS } from '../vocabulary/keywords';
+
+import { findBinding } from './names';
 
 function getTokenRole(line: LineContext, token: Token): HighlightRole | null {
   if (token.kind === 'amount' || token.kind === 'count') return 'number';

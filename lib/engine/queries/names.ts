@@ -63,8 +63,9 @@ export function getReferenceName(
 ): string | null {
   const record = getRecords(result)[sourceIndex];
   const name = record?.statement.name;
-  if (!name || !record.value || findBinding(result, name, targetIndex) !== record.binding)
+  if (!name || !record.value || findBinding(result, name, targetIndex) !== record.binding) {
     return null;
+  }
 
   const getBindingKind = (word: string): Binding['kind'] | undefined =>
     findBinding(result, word, targetIndex)?.kind;

@@ -1,7 +1,8 @@
-import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 import { isSumKind, setKind, type SumKind, type Token } from '../tokenize/token';
 import { DETERMINERS } from '../vocabulary/contextWords';
 import { STANDALONE_TOTAL_WORDS } from '../vocabulary/keywords';
+
+import { findArithmeticNeighbor, isAdjustment, isAmount } from './tokenQueries';
 
 export type SumLabel = { kind: SumKind; token: Token };
 

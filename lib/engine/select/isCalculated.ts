@@ -1,3 +1,5 @@
+import type { Token } from '../tokenize/token';
+
 import {
   areTouching,
   endsOperand,
@@ -5,7 +7,6 @@ import {
   isMoney,
   type Neighbor,
 } from './tokenQueries';
-import type { Token } from '../tokenize/token';
 
 /** The slash of "w/ the 5" joins words, and the dash of "Day 2 - $45" is a separator. */
 function isOperation(tokens: Token[], operator: Neighbor, number: Token): boolean {

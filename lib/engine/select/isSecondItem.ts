@@ -1,15 +1,17 @@
 import { isUpperCaseAt, type NormalizedLine } from '../normalize';
-import { hasWordBefore, type Run } from './splitRuns';
-import { areTouching, hasCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
 import type { Token } from '../tokenize/token';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 
+import { hasWordBefore, type Run } from './splitRuns';
+import { areTouching, hasCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
+
 /** The 0.38 of ゲルペン0.38 is not a yen price, and beside $9.89 neither 1.5 nor 451 is a price. */
 function couldBePrice({ tokens }: Run, selected: Run): boolean {
-  if (tokens.length > 1)
+  if (tokens.length > 1) {
     return (
       tokens.some(isPrice) && tokens.every((token) => token.text !== '/' && token.text !== 'x')
     );
+  }
   const { value } = tokens[0];
   if (!value || value.isPercent) return value !== null;
   const isYen = selected.tokens.some((token) => token.value?.currency === '¥');

@@ -1,8 +1,9 @@
-import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 import { createToken, type LineContext, type Token } from '../tokenize/token';
 import { addValues } from '../values/arithmetic';
 import type { Value } from '../values/value';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
+
+import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 
 /** A token that replaces the first `tokenCount` tokens. */
 type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
@@ -10,8 +11,9 @@ type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
 /** Returns `part` if it continues a quantity in `unit`. After hours, m means minutes. */
 function readSubunit(unit: Unit | null, { value }: Token): Value | null {
   if (!unit || !value?.unit) return null;
-  if (unit.symbol === 'h' && value.unit.symbol === 'm')
+  if (unit.symbol === 'h' && value.unit.symbol === 'm') {
     return { ...value, unit: UNIT_BY_SYMBOL.min };
+  }
   return SUBUNIT_BY_SYMBOL[unit.symbol] === value.unit.symbol ? value : null;
 }
 

@@ -1,3 +1,8 @@
+import { isHiragana } from '../tokenize/characters';
+import { setKind, type Token } from '../tokenize/token';
+import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
+import { hasDiscountWord } from '../vocabulary/labels';
+
 import {
   areTouching,
   findArithmeticNeighbor,
@@ -8,10 +13,6 @@ import {
   isQuantity,
   type Neighbor,
 } from './tokenQueries';
-import { isHiragana } from '../tokenize/characters';
-import { setKind, type Token } from '../tokenize/token';
-import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
-import { hasDiscountWord } from '../vocabulary/labels';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const LEADING_ZERO = /^0\d/;
@@ -52,8 +53,9 @@ function isDescriptivePercent(tokens: Token[], index: number): boolean {
 
 function isCount(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!isInteger(token))
+  if (!isInteger(token)) {
     return isEmbeddedQuantity(tokens, index) || isDescriptivePercent(tokens, index);
+  }
   // A digit that touches a particle is inside a Japanese sentence: 5のつく日.
   const touchesWord =
     areTouching(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);

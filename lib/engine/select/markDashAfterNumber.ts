@@ -1,3 +1,5 @@
+import { setKind, type Token } from '../tokenize/token';
+
 import {
   areTouching,
   findArithmeticNeighbor,
@@ -9,7 +11,6 @@ import {
   isPrice,
   isQuantity,
 } from './tokenQueries';
-import { setKind, type Token } from '../tokenize/token';
 
 /** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
 function isItemDetail(tokens: Token[], index: number): boolean {

@@ -1,3 +1,6 @@
+import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
+import { hasDiscountWord } from '../vocabulary/labels';
+
 import { markDashAfterNumber } from './markDashAfterNumber';
 import {
   areTouching,
@@ -9,8 +12,6 @@ import {
   isWordLike,
   startsOperand,
 } from './tokenQueries';
-import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
 
 function getSignKind(dash: Token): TokenKind {
   return dash.kind === 'plus' ? 'positive' : 'negative';
@@ -19,8 +20,9 @@ function getSignKind(dash: Token): TokenKind {
 function isListMarker(tokens: Token[]): boolean {
   const [marker, next] = tokens;
   if (marker.text !== '-' && marker.text !== '*') return false;
-  if (!areTouching(marker, next))
+  if (!areTouching(marker, next)) {
     return tokens.some((token) => isWordLike(token) || token.kind === 'count');
+  }
   return next.kind === 'word' && (marker.text === '*' || tokens.some(isAmount));
 }
 
@@ -42,8 +44,9 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
 
   if (areTouching(dash, next)) {
     const isReference = bindingKind === 'label' && !isDiscount;
-    if (areTouching(word, dash) ? isAmount(next) && !isReference : startsOperand(next))
+    if (areTouching(word, dash) ? isAmount(next) && !isReference : startsOperand(next)) {
       setKind(dash, sign);
+    }
   } else if (isAmount(next) && isDiscount) {
     setKind(dash, sign);
   } else if (isAmount(next) && areTouching(word, dash) && dash.text !== '−') {
@@ -70,11 +73,11 @@ function markDash(line: LineContext, tokens: Token[], index: number): void {
   const dash = tokens[index];
   const previous = tokens[index - 1];
   if (dash.kind === 'negative' && !isAmount(tokens[index + 1])) setKind(dash, 'punctuation');
-  else if (previous?.kind === 'amount' || previous?.kind === 'count')
+  else if (previous?.kind === 'amount' || previous?.kind === 'count') {
     markDashAfterNumber(tokens, index);
-  else if (previous?.kind === 'word' && dash.kind !== 'negative')
+  } else if (previous?.kind === 'word' && dash.kind !== 'negative') {
     markDashAfterWord(line, tokens, index);
-  else if (previous?.position === 'text') markDashAfterText(tokens, index);
+  } else if (previous?.position === 'text') markDashAfterText(tokens, index);
 }
 
 /** Decides whether each +, - and ▲ is an operator, a sign, a list marker or a label's separator. */

@@ -1,3 +1,7 @@
+import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
+import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
+import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
+
 import {
   isEnglishWord,
   isInteger,
@@ -6,9 +10,6 @@ import {
   joinTokenTexts,
   type Neighbor,
 } from './tokenQueries';
-import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
-import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
 
 const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);
@@ -26,16 +27,18 @@ export function isMonthAndDay(tokens: Token[]): boolean {
 
 function startsMonthAndDay(line: LineContext, tokens: Token[], index: number): boolean {
   const day = tokens[index + 2];
-  if (tokens[index + 1]?.text !== '/' || !day || day.value?.unit || !isInteger(tokens[index], 2))
+  if (tokens[index + 1]?.text !== '/' || !day || day.value?.unit || !isInteger(tokens[index], 2)) {
     return false;
+  }
   return MONTH_AND_DAY.test(line.text.slice(tokens[index].start, day.end));
 }
 
 /** 9/6 - 9/12 ends in the same or the next month, unlike 3/4 - 1/2. */
 function startsDateRange(line: LineContext, tokens: Token[], index: number): boolean {
   const secondIndex = index + DATE_TOKEN_COUNT + 1;
-  if (tokens[secondIndex - 1]?.kind !== 'minus' || !startsMonthAndDay(line, tokens, secondIndex))
+  if (tokens[secondIndex - 1]?.kind !== 'minus' || !startsMonthAndDay(line, tokens, secondIndex)) {
     return false;
+  }
   return [0, 1, -11].includes(Number(tokens[secondIndex].text) - Number(tokens[index].text));
 }
 
@@ -67,8 +70,9 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
-  if (word && word.position !== 'text' && !(word.kind === 'of' && label.at(-2)?.kind === 'word'))
+  if (word && word.position !== 'text' && !(word.kind === 'of' && label.at(-2)?.kind === 'word')) {
     return false;
+  }
   const next = after[0];
   const precedesText =
     next !== undefined &&

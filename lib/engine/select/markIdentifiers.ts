@@ -1,6 +1,4 @@
 import { isUpperCaseAt } from '../normalize';
-import { isCalculated } from './isCalculated';
-import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   ADDRESS_WORD,
@@ -15,6 +13,9 @@ import {
   YEAR_LEADING_WORDS,
 } from '../vocabulary/contextWords';
 
+import { isCalculated } from './isCalculated';
+import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
+
 const MIN_CODE_LENGTH = 7;
 const YEAR = /^(?:19|20)\d\d$/;
 const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;
@@ -22,8 +23,9 @@ const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;
 /** 注文番号 1234, Invoice 2027-14, 中央区1-12-8, TX 78701. */
 function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): boolean {
   const isHyphenated = next?.kind === 'minus' && areTouching(number, next);
-  if (CODE_WORDS.has(word.text))
+  if (CODE_WORDS.has(word.text)) {
     return isHyphenated || line.isFirstLine || number.text.length >= MIN_CODE_LENGTH;
+  }
   const isZipCode =
     CITY_STATE_AND_ZIP_CODE.test(line.text.slice(Math.max(0, word.start - 3), number.end)) &&
     isUpperCaseAt(line, word.start + 1);
@@ -52,8 +54,9 @@ function isIdentifier(line: LineContext, tokens: Token[], index: number): boolea
   if (separator === ':' || isCalculated(tokens, index)) return false;
   if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
   // The last word of a title may end in digits: スキー旅行 白馬47.
-  if (line.isFirstLine && index > 1 && isInteger(number, 2) && areTouching(word, number))
+  if (line.isFirstLine && index > 1 && isInteger(number, 2) && areTouching(word, number)) {
     return true;
+  }
   return (
     (ORDINAL_WORDS.has(word.text) && isInteger(number, 2)) ||
     (YEAR_LEADING_WORDS.has(word.text) && YEAR.test(number.text))

@@ -1,5 +1,6 @@
-import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from './tokenQueries';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
+
+import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from './tokenQueries';
 
 const LABEL_OPERATORS = new Set(['+', '-', '/']);
 
@@ -31,8 +32,9 @@ export function markLabelOperators(line: LineContext, tokens: Token[]): void {
     const right = findArithmeticNeighbor(tokens, end - 1, 1);
     const operators = chain.filter((token) => token.position === 'infix');
     start = end;
-    if (operators.length === 0 || left?.position === 'infix' || left?.position === 'prefix')
+    if (operators.length === 0 || left?.position === 'infix' || left?.position === 'prefix') {
       continue;
+    }
     if (right?.position === 'infix' || (endsOperand(left) && right)) continue;
     const precedesAmount = right?.position === 'operand' || right?.position === 'prefix';
     if (precedesAmount || endsOperand(left) || !refersToLines(line, chain)) {

@@ -1,85 +1,98 @@
+import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
+import { hasDiscountWord } from '../vocabulary/labels';
+
 import {
   areTouching,
   endsOperand,
   findArithmeticNeighbor,
+  getNeighbors,
   isAdjustment,
-  isAmount,
   isMoney,
   isPercent,
   isPrice,
   isQuantity,
   isTaxPhrase,
   isWordLike,
+  type Neighbor,
 } from './tokenQueries';
-import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
 
 /** Whether an amount, a name or the label of an earlier line precedes `index`. */
 function hasBase(line: LineContext, tokens: Token[], index: number): boolean {
   const left = findArithmeticNeighbor(tokens, index, -1);
   const word = tokens[tokens[index - 1]?.text === 'の' ? index - 2 : index - 1];
-  if (word?.kind === 'word' && (line.getBindingKind(word.text) || left?.position === 'infix'))
+  if (word?.kind === 'word' && (line.getBindingKind(word.text) || left?.position === 'infix')) {
     return true;
+  }
   if (left?.kind !== 'count') return endsOperand(left) || left?.kind === 'of';
   return findArithmeticNeighbor(tokens, tokens.indexOf(left), -1) !== undefined;
 }
 
 /** Joins + and a tax word into one phrase, unless the word is a label or names an earlier line. */
 function joinPlusTax(line: LineContext, tokens: Token[], index: number): void {
-  const [plus, tax, next] = tokens.slice(index);
+  const { previous, token: plus, next: tax, afterNext } = getNeighbors(tokens, index);
   if (tax?.kind !== 'tax' && tax?.kind !== 'taxAmount' && tax?.kind !== 'reducedRate') return;
-  const isReference = line.getBindingKind(tax.text) !== undefined && isWordLike(tokens[index - 1]);
-  if (isPrice(next) || isReference) return;
+  const isReference = line.getBindingKind(tax.text) !== undefined && isWordLike(previous);
+  if (isPrice(afterNext) || isReference) return;
   const kind = tax.kind === 'reducedRate' ? tax.kind : 'taxAdd';
   tokens.splice(index, 2, createToken(kind, line.text, plus.start, tax.end));
 }
 
+/** A tax word is a label before its amount (税込 1,980円) or after its rate (10% 消費税). */
 function markTaxPhrase(line: LineContext, tokens: Token[], index: number): void {
-  const [token, next, afterNext] = tokens.slice(index);
-  const previous = tokens[index - 1];
+  const { previous, token, next, afterNext } = getNeighbors(tokens, index);
   const hasRate = isPercent(next) && !isAdjustment(afterNext);
   const isLabel =
     isPrice(hasRate ? afterNext : next) || (token.kind === 'taxAmount' && isPercent(previous));
   const isSectionTax = !previous && token.text.startsWith('+');
   if (isLabel || !(isSectionTax || hasBase(line, tokens, index))) {
     setKind(token, 'word');
-  } else if (hasRate) {
+  } else if (hasRate && next) {
     tokens.splice(index, 2, { ...token, end: next.end, value: next.value });
   }
 }
 
 /** 割引 is an operator in 5000 割引 20%, a suffix in 20%割引 and a label in 割引 200円. */
 function markDiscount(line: LineContext, tokens: Token[], index: number): void {
-  const [token, next] = tokens.slice(index);
-  const previous = tokens[index - 1];
-  const isLast = !findArithmeticNeighbor(tokens, index, 1) || next.position === 'postfix';
+  const { previous, token, next } = getNeighbors(tokens, index);
+  const isLast = !findArithmeticNeighbor(tokens, index, 1) || next?.position === 'postfix';
   const followsItsAmount =
     areTouching(previous, token) || (isMoney(previous) && token.text === 'discount');
-  if (isPercent(previous) || (isPrice(previous) && isLast && followsItsAmount))
+  if (isPercent(previous) || (isPrice(previous) && isLast && followsItsAmount)) {
     setKind(token, 'off');
-  else if (!hasBase(line, tokens, index) || next?.kind === 'minus' || next?.kind === 'negative') {
+  } else if (!hasBase(line, tokens, index) || next?.kind === 'minus' || next?.kind === 'negative') {
     setKind(token, 'word');
   }
 }
 
+/** In "1000 - 20%引き" the minus already subtracts. */
+function repeatsSign(adjustment: Token, operator: Neighbor): boolean {
+  return adjustment.kind === 'off'
+    ? operator?.kind === 'minus' || operator?.kind === 'negative'
+    : operator?.kind === 'plus';
+}
+
+/** "20% off 500" has its base on the right. In "20%OFF 400円" the price is already discounted. */
+function hasBaseOnRight(tokens: Token[], index: number): boolean {
+  const { previous, token, next } = getNeighbors(tokens, index);
+  const isJapanese = areTouching(previous, token) && next?.value?.currency === '¥';
+  return token.text.startsWith('off') && next?.position === 'operand' && !isJapanese;
+}
+
 function markAdjustment(line: LineContext, tokens: Token[], index: number): void {
-  const [token, next] = tokens.slice(index);
-  const amount = tokens[index - 1];
+  const { previous: amount, token } = getNeighbors(tokens, index);
   const operator = tokens[index - 2];
-  const ownSigns = token.kind === 'off' ? ['minus', 'negative'] : ['plus'];
-  if (
-    (!isAmount(amount) && amount?.kind !== 'name') ||
-    isQuantity(amount) ||
-    ownSigns.includes(operator?.kind)
-  ) {
+  const isAdjustable =
+    amount?.kind === 'name' || (amount?.kind === 'amount' && !isQuantity(amount));
+  if (!isAdjustable || repeatsSign(token, operator)) {
     setKind(token, 'word');
     return;
   }
-  // "20% off 500" has its base on the right. In "20%引き 400円" the price is already discounted.
-  const isJapanese = areTouching(amount, token) && next?.value?.currency === '¥';
-  if (token.text.startsWith('off') && next?.position === 'operand' && !isJapanese) return;
-  if (operator?.kind === 'times' || operator?.kind === 'plus') setKind(operator, 'punctuation');
-  else if (!hasBase(line, tokens, index - 1) && tokens.slice(index).some(isPrice)) {
+  if (hasBaseOnRight(tokens, index)) return;
+  if (operator?.kind === 'times' || operator?.kind === 'plus') {
+    // 1000円×20%引き
+    setKind(operator, 'punctuation');
+  } else if (!hasBase(line, tokens, index - 1) && tokens.slice(index).some(isPrice)) {
+    // 弁当 20%引き 400円
     setKind(amount, 'literal');
     setKind(token, 'word');
   }

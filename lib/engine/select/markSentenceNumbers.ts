@@ -1,12 +1,13 @@
 import { isUpperCaseAt } from '../normalize';
-import { isCalculated } from './isCalculated';
-import { isAmount, isEnglishWord, isInteger } from './tokenQueries';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   COUNT_LEADING_WORDS,
   PRICE_LEADING_WORDS,
   PRICE_TRAILING_WORDS,
 } from '../vocabulary/contextWords';
+
+import { isCalculated } from './isCalculated';
+import { isAmount, isEnglishWord, isInteger } from './tokenQueries';
 
 /** Up to this number, an integer in a sentence is usually a count, an hour or a day. */
 const MAX_SMALL_NUMBER = 12;

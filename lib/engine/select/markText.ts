@@ -1,3 +1,5 @@
+import type { LineContext, Token } from '../tokenize/token';
+
 import { extractSumLabel, type SumLabel } from './extractSumLabel';
 import { joinAmounts } from './joinAmounts';
 import { markCounts, markCountsOutsideArithmetic } from './markCounts';
@@ -13,7 +15,6 @@ import { markTimedPrice } from './markTimedPrice';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
 import { isAmount } from './tokenQueries';
-import type { LineContext, Token } from '../tokenize/token';
 
 /**
  * Rewrites `tokens` so that all that is not arithmetic is text, and returns the sum keyword that

@@ -1,6 +1,7 @@
-import { hasCents, isPrice } from './tokenQueries';
 import type { Token } from '../tokenize/token';
 import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+
+import { hasCents, isPrice } from './tokenQueries';
 
 /** A smaller factor may count the periods instead: 20 × 8h is 160 h. */
 const MIN_PRICE_BY_UNIT: Record<string, number | undefined> = { h: 100, day: 10, week: 10 };
@@ -11,9 +12,11 @@ export function markTimedPrice(tokens: Token[]): void {
   if (index < 2) return;
   const [label, price, , duration] = tokens.slice(index - 2, index + 2);
   const minPrice = MIN_PRICE_BY_UNIT[duration?.value?.unit?.symbol ?? ''];
-  if (label.position !== 'text' || !isPrice(price) || !price.value || minPrice === undefined)
+  if (label.position !== 'text' || !isPrice(price) || !price.value || minPrice === undefined) {
     return;
+  }
   const isConverted = tokens.some((token) => token.kind === 'conversion');
-  if (!isConverted && (price.value.amount.gte(minPrice) || hasCents(price)))
+  if (!isConverted && (price.value.amount.gte(minPrice) || hasCents(price))) {
     price.value.currency ??= UNSPECIFIED_CURRENCY;
+  }
 }

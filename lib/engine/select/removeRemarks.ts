@@ -1,16 +1,16 @@
-import { isMonthAndDay } from './markDates';
-import {
-  areTouching,
-  endsOperand,
-  isMoney,
-  isPrice,
-  isRounding,
-  isWordLike,
-  joinTokenTexts,
-} from './tokenQueries';
 import type { LineContext, Token } from '../tokenize/token';
 import { SYMBOLS } from '../vocabulary/keywords';
 import { isRestatementLabel } from '../vocabulary/labels';
+
+import { isMonthAndDay } from './markDates';
+import {
+  areTouching,
+  isMoney,
+  isPrice,
+  isQuantity,
+  isRounding,
+  joinTokenTexts,
+} from './tokenQueries';
 
 /** A pair of parentheses, with the tokens around and between them. */
 type Group = { before: Token[]; inner: Token[]; after: Token[] };
@@ -37,41 +37,57 @@ function isWrappedPhrase({ before, inner }: Group): boolean {
   );
 }
 
-/** The dashes of "Eggs (12) - $3.49" and "Eggs (12) -3.49". */
-function isSeparatorOrSign(line: LineContext, [dash, next]: Token[]): boolean {
-  return (
-    dash.text === '-' &&
-    line.text[dash.start - 1] === ' ' &&
-    (isMoney(next) || areTouching(dash, next))
+function holdsOperand(line: LineContext, { inner }: Group): boolean {
+  return inner.some(
+    ({ position, kind, text }) =>
+      position === 'operand' || (kind === 'word' && line.getBindingKind(text)),
   );
 }
 
-function isRemark(line: LineContext, { before, inner, after }: Group): boolean {
-  const previous = before[before.length - 1];
-  if (previous?.position === 'prefix' || (isOperator(previous) && previous.text !== '-'))
-    return false;
-  const isOperand = (token: Token): boolean =>
-    token.position === 'operand' ||
-    (token.kind === 'word' && Boolean(line.getBindingKind(token.text)));
-  if (!inner.some(isOperand)) return true;
-  if (isOperator(previous)) return false;
-
-  const hasOperator = inner.some(isOperator) && !(previous && isMonthAndDay(inner));
-  const precedesOperator = isOperator(after[0]) && (hasOperator || !isSeparatorOrSign(line, after));
-  if (endsOperand(previous) && previous.kind !== 'count' && !isWordLike(previous)) {
-    if (isMoney(previous) || previous.value?.unit) return !(hasOperator && precedesOperator);
-    return !hasOperator && !inner.every(isPrice);
-  }
-  const hasOnlyCounts = inner.every((token) => token.position === 'text' || token.kind === 'count');
-  if (precedesOperator || after[0]?.position === 'postfix') return hasOnlyCounts;
-  if (!previous) return !hasOperator && inner.some((token) => token.kind === 'word');
-
-  // In "ランチ (800+400)" the parentheses hold the only arithmetic of the line.
-  const isOnlyArithmetic =
-    ![...before, ...after].some(isPrice) && !inner.some((token) => token.position === 'text');
-  return !(hasOperator && isOnlyArithmetic);
+/** After a label, (1/8) is a date. */
+function holdsOperator({ before, inner }: Group): boolean {
+  return inner.some(isOperator) && !(before.length > 0 && isMonthAndDay(inner));
 }
 
+/** The dashes of "Eggs (12) - $3.49" and "Eggs (12) -3.49" are a separator and a sign. */
+function precedesOperator(line: LineContext, group: Group): boolean {
+  const [operator, next] = group.after;
+  if (!isOperator(operator)) return false;
+  const isSpacedDash = operator.text === '-' && line.text[operator.start - 1] === ' ';
+  return holdsOperator(group) || !(isSpacedDash && (isMoney(next) || areTouching(operator, next)));
+}
+
+/** 17,000円(8,500円×2) and 414 (300g) are remarks. 2(3+4) and 2(3) are not. */
+function isRemarkOnAmount(line: LineContext, group: Group, amount: Token): boolean {
+  if (isMoney(amount) || isQuantity(amount)) {
+    return !(holdsOperator(group) && precedesOperator(line, group));
+  }
+  return !holdsOperator(group) && !group.inner.every(isPrice);
+}
+
+/** 新年会(6人) is a remark. In "ランチ (800+400)" the parentheses hold the line's only arithmetic. */
+function isRemarkOnLabel(line: LineContext, group: Group): boolean {
+  const { before, inner, after } = group;
+  if (precedesOperator(line, group) || after[0]?.position === 'postfix') {
+    return inner.every((token) => token.position === 'text' || token.kind === 'count');
+  }
+  const holdsText = inner.some((token) => token.position === 'text');
+  if (before.length === 0) return holdsText && !holdsOperator(group);
+  return holdsText || !holdsOperator(group) || before.some(isPrice) || after.some(isPrice);
+}
+
+function isRemark(line: LineContext, group: Group): boolean {
+  const previous = group.before.at(-1);
+  if (previous?.position === 'prefix' || (isOperator(previous) && previous?.text !== '-')) {
+    return false;
+  }
+  if (!holdsOperand(line, group)) return true;
+  if (isOperator(previous)) return false;
+  const followsAmount = previous?.kind === 'amount' || previous?.position === 'postfix';
+  return followsAmount ? isRemarkOnAmount(line, group, previous) : isRemarkOnLabel(line, group);
+}
+
+/** Removes parentheses that are not arithmetic, with their content. */
 export function removeRemarks(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length; index++) {
     if (tokens[index].kind !== 'open') continue;

@@ -1,5 +1,6 @@
-import { isQuantity } from './tokenQueries';
 import type { Token } from '../tokenize/token';
+
+import { isQuantity } from './tokenQueries';
 
 function isOperand(token: Token): boolean {
   return token.position === 'operand';
@@ -29,6 +30,7 @@ export function removeTypedAnswer(tokens: Token[]): void {
   if (index < 0) return;
   const question = tokens.slice(0, index);
   const answer = tokens.slice(index + 1).filter((token) => token.position !== 'postfix');
-  if (!hasArithmetic(answer) && (hasArithmetic(question) || restatesAmount(question, answer)))
+  if (!hasArithmetic(answer) && (hasArithmetic(question) || restatesAmount(question, answer))) {
     tokens.length = index;
+  }
 }

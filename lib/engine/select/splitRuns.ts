@@ -1,5 +1,6 @@
-import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
 import type { Token } from '../tokenize/token';
+
+import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
 
 /** Consecutive tokens of arithmetic, and the text that directly precedes them. */
 export type Run = { tokens: Token[]; textBefore: Token[] };
@@ -42,8 +43,9 @@ export function splitRuns(tokens: Token[]): Run[] {
       depth <= 0 &&
       endsOperand(previous) &&
       (startsOperand(token) || tokens[index - 1].kind === 'equals');
-    if (!previous || (meetsOperand && !continuesRun(tokens, index)))
+    if (!previous || (meetsOperand && !continuesRun(tokens, index))) {
       runs.push({ tokens: [], textBefore });
+    }
     runs[runs.length - 1].tokens.push(token);
     if (token.kind === 'open') depth++;
     if (token.kind === 'close') depth--;

@@ -1,10 +1,26 @@
 import { isLatinLetter } from '../tokenize/characters';
 import { isSumKind, type Token } from '../tokenize/token';
+import type { Span } from '../types';
 
 /** The neighbours of the first and the last token are undefined. */
 export type Neighbor = Token | undefined;
 
 const UNSIGNED_INTEGER = /^\d+$/;
+
+type Neighbors = { previous: Neighbor; token: Token; next: Neighbor; afterNext: Neighbor };
+
+export function getNeighbors(tokens: Token[], index: number): Neighbors {
+  return {
+    previous: tokens[index - 1],
+    token: tokens[index],
+    next: tokens[index + 1],
+    afterNext: tokens[index + 2],
+  };
+}
+
+export function getSpan(tokens: Token[]): Span {
+  return { start: tokens[0].start, end: tokens[tokens.length - 1].end };
+}
 
 export function isSign(token: Neighbor): boolean {
   return token?.kind === 'negative' || token?.kind === 'positive';

@@ -1,7 +1,8 @@
-import { IDENTIFIER_TAIL, skipPattern } from './characters';
-import { isAssignedName, type LineContext } from './token';
 import { SUM_WORDS } from '../vocabulary/keywords';
 import { hasDiscountWord } from '../vocabulary/labels';
+
+import { IDENTIFIER_TAIL, skipPattern } from './characters';
+import { isAssignedName, type LineContext } from './token';
 
 const NUMBER = /^[\d,.]+$/;
 const YEN_AMOUNT = /-?[\d,.]+[千万]?円/y;

@@ -1,4 +1,6 @@
 import type { Span } from '../types';
+import { TYPED_TOTAL_NAME } from '../vocabulary/keywords';
+
 import {
   matchPattern,
   MAX_NAME_WORD_COUNT,
@@ -6,7 +8,6 @@ import {
   NEXT_NAME_WORD,
   skipPattern,
 } from './characters';
-import { TYPED_TOTAL_NAME } from '../vocabulary/keywords';
 
 const BULLET = '[・•●○◯◎■□◆◇★☆▶▷►☐☑☒✓✔✅①-⑳]';
 const CHECK_BOX = '(?:[-*] )?\\[[ x✓]?\\]';

@@ -1,9 +1,10 @@
-import { isDigit, isHiragana, isLatinLetter, isLetter, LETTERS, skipPattern } from './characters';
-import { KANJI_NUMERAL } from './readNumeral';
-import type { TokenKind } from './token';
 import { KEYWORDS, SUM_ENDINGS } from '../vocabulary/keywords';
 import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
 import { FILLER_SUFFIXES } from '../vocabulary/suffixes';
+
+import { isDigit, isHiragana, isLatinLetter, isLetter, LETTERS, skipPattern } from './characters';
+import { KANJI_NUMERAL } from './readNumeral';
+import type { TokenKind } from './token';
 
 const MAX_KEYWORDS_PER_WORD = 4;
 

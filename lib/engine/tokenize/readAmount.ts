@@ -1,3 +1,9 @@
+import { createValue, type Value } from '../values/value';
+import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
+import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
+import { matchSpelling } from '../vocabulary/spellingTable';
+import { COOKING_MEASURES, TARGET_UNITS } from '../vocabulary/units';
+
 import { skipPattern, skipSpaces } from './characters';
 import { readAttachedWord } from './readAttachedWord';
 import {
@@ -9,14 +15,7 @@ import {
 import { type Numeral, readNumeral } from './readNumeral';
 import { readSuffix, setUnit } from './readSuffix';
 import { createToken, type LineContext, type Token } from './token';
-import { parseDecimal } from '../values/decimal';
-import { createValue, type Value } from '../values/value';
-import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
-import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
-import { matchSpelling } from '../vocabulary/spellingTable';
-import { COOKING_MEASURES, TARGET_UNITS } from '../vocabulary/units';
 
-const BARE_NUMBER = /\d+(?:\.\d+)?(?=$| ?[+*×÷^)]| [-−/] )/y;
 /** Receipts close an amount with a dash: ¥1,200-. */
 const CLOSING_DASH = /\.?-(?= *(?:$|\())/y;
 /** In "カップ 300" the word is a label and the number a price. */
@@ -49,16 +48,6 @@ function completeAmount(line: LineContext, start: number, numeral: Numeral, valu
   token.value = value;
   token.errorCause = numeral.errorCause;
   return value.currency ? token : readAttachedWord(line, token, numberEnd);
-}
-
-/** Reads the commonest number without trying the other forms: one that an operator or the line's end follows. */
-export function readBareNumber(text: string, start: number): Token | null {
-  const end = skipPattern(BARE_NUMBER, text, start);
-  if (end === start) return null;
-  const token = createToken('amount', text, start, end);
-  token.value = createValue(parseDecimal(token.text));
-  token.value.hasDecimals = token.text.includes('.');
-  return token;
 }
 
 /** Reads a number with its suffix. The result is a word when the number is part of one. */

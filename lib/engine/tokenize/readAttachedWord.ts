@@ -1,9 +1,10 @@
+import { isLoneX } from '../vocabulary/spellingTable';
+import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
+
 import { isDigit, isLatinLetter, JAPANESE_LETTERS, NAME, skipPattern } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { getWordKind, isWordEnd, matchKeyword } from './matchKeyword';
 import { createToken, type LineContext, type Token } from './token';
-import { isLoneX } from '../vocabulary/spellingTable';
-import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
 
 /** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
 export function endsAmount(text: string, index: number): boolean {
@@ -39,14 +40,16 @@ export function readAttachedWord(line: LineContext, number: Token, numeralEnd: n
   const end = skipPattern(JAPANESE_LETTERS, text, number.end);
   const suffix = text.slice(numeralEnd, end);
   const wordKind = getWordKind(suffix);
-  if (wordKind !== 'word' || isOrdinal(suffix))
+  if (wordKind !== 'word' || isOrdinal(suffix)) {
     return createToken(wordKind, text, number.start, end);
+  }
   if (endsAmount(text, number.end)) return number;
 
   const attachedName = text.slice(number.end, skipPattern(NAME, text, number.end));
   if (line.getBindingKind(attachedName) === 'variable') return number;
-  if (end === number.end)
+  if (end === number.end) {
     return number.value?.isPercent ? number : readLatinIdentifier(line, number);
+  }
   // In パン150牛乳200 the letters are the next label.
   if (!isCount && numeralEnd - number.start > 1 && isDigit(text, end)) return number;
   return {

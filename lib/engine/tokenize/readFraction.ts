@@ -1,6 +1,7 @@
+import { divideDecimals } from '../values/decimal';
+
 import { matchPattern } from './characters';
 import { type Numeral, readNumeral } from './readNumeral';
-import { divideDecimals } from '../values/decimal';
 
 const SLASH_FRACTION = /(\d{1,2})\/([1-9]\d?)(?![\d/]|[.,]\d)/y;
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/y;
@@ -19,8 +20,9 @@ export function readProperFraction(text: string, start: number): Numeral | null 
     return { amount: divideDecimals(numerator, denominator), end: start + 1, errorCause: null };
   }
   const match = matchPattern(SLASH_FRACTION, text, start);
-  if (!match || Number(match[1]) >= Number(match[2]) || Number(match[2]) > MAX_DENOMINATOR)
+  if (!match || Number(match[1]) >= Number(match[2]) || Number(match[2]) > MAX_DENOMINATOR) {
     return null;
+  }
   return {
     amount: divideDecimals(match[1], match[2]),
     end: start + match[0].length,

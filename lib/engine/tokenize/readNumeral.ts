@@ -1,7 +1,8 @@
 import type { ErrorCause } from '../errors';
-import { skipPattern } from './characters';
 import { type Decimal, ExactDecimal, ONE, parseDecimal, ZERO } from '../values/decimal';
 import { KANJI_DIGITS, KANJI_MULTIPLIERS } from '../vocabulary/numerals';
+
+import { skipPattern } from './characters';
 
 export type Numeral = { amount: Decimal; end: number; errorCause: ErrorCause | null };
 
@@ -48,8 +49,9 @@ export function readNumeral(text: string, start: number): Numeral | null {
   const end = skipPattern(NUMERAL, text, start);
   if (end === start) return null;
   const source = text.slice(start, end);
-  if (source.includes(',') && DECIMAL_COMMA.test(source))
+  if (source.includes(',') && DECIMAL_COMMA.test(source)) {
     return { amount: ZERO, end, errorCause: 'decimalComma' };
+  }
   const digits = source.replaceAll(',', '');
   const amount = UNGROUPED_NUMBER.test(digits)
     ? parseDecimal(digits)

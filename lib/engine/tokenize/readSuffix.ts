@@ -1,14 +1,15 @@
 import { isUpperCaseAt } from '../normalize';
-import { isDigit, isLatinLetter, isLetter, skipSpaces } from './characters';
-import { findIdentifierEnd } from './findIdentifierEnd';
-import { endsAmount } from './readAttachedWord';
-import { readNumeral } from './readNumeral';
-import type { LineContext } from './token';
 import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
 import type { Value } from '../values/value';
 import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
 import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
+
+import { isDigit, isLatinLetter, isLetter, skipSpaces } from './characters';
+import { findIdentifierEnd } from './findIdentifierEnd';
+import { endsAmount } from './readAttachedWord';
+import { readNumeral } from './readNumeral';
+import type { LineContext } from './token';
 
 const ONE_TENTH = new ExactDecimal('0.1');
 const TENTHS_SUBUNITS = [
@@ -22,8 +23,9 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
   if (spelling === 't' && isUpperCaseAt(line, start)) return false;
   // 2 t-shirts
-  if (isLatinLetter(text, end + 1) && text[end] === '-')
+  if (isLatinLetter(text, end + 1) && text[end] === '-') {
     return findIdentifierEnd(line, start, end) === end;
+  }
   if (spelling !== 'in' || text[start - 1] !== ' ') return true;
   const nextStart = skipSpaces(text, end);
   if (isDigit(text, nextStart)) return false;
@@ -74,7 +76,7 @@ export function setUnit(value: Value, unit: Unit): void {
   if (isCookingMeasure) value.amount = value.amount.times(unit.size);
 }
 
-function applySuffix(text: string, value: Value, suffix: Suffix, end: number): number {
+export function applySuffix(text: string, value: Value, suffix: Suffix, end: number): number {
   switch (suffix.kind) {
     case 'currency':
     case 'priceNoun':

@@ -1,9 +1,10 @@
-import { matchPattern } from './characters';
-import { MERIDIEM } from './literalPatterns';
-import { createToken, type Token } from './token';
 import { divideDecimals } from '../values/decimal';
 import { createValue } from '../values/value';
 import { UNIT_BY_SYMBOL } from '../vocabulary/units';
+
+import { matchPattern } from './characters';
+import { MERIDIEM } from './literalPatterns';
+import { createToken, type Token } from './token';
 
 const HOUR_MINUTES = 60;
 const HALF_DAY_MINUTES = 12 * HOUR_MINUTES;

@@ -1,12 +1,13 @@
-import { isDigit, isLatinLetter, skipPattern, skipSpaces } from './characters';
-import { matchKeyword } from './matchKeyword';
-import { endsAmount } from './readAttachedWord';
-import { createToken, isAssignedName, type LineContext, type Token } from './token';
 import { CURRENCY_NAMES } from '../vocabulary/currencies';
 import { CONVERSION_WORDS } from '../vocabulary/keywords';
 import { matchSpelling } from '../vocabulary/spellingTable';
 import { RATE_WORDS } from '../vocabulary/suffixes';
 import { TARGET_UNITS } from '../vocabulary/units';
+
+import { isDigit, isLatinLetter, skipPattern, skipSpaces } from './characters';
+import { matchKeyword } from './matchKeyword';
+import { endsAmount } from './readAttachedWord';
+import { createToken, isAssignedName, type LineContext, type Token } from './token';
 
 const RATE_MARK = /\/ *|per +|an? +/y;
 

@@ -1,12 +1,13 @@
+import { NON_NUMERAL_WORDS } from '../vocabulary/numerals';
+import { matchSpelling } from '../vocabulary/spellingTable';
+import { SUFFIXES } from '../vocabulary/suffixes';
+
 import { isHiragana, isLatinLetter, LETTERS, skipPattern } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { getWordKind, isKeywordSequence, matchKeyword } from './matchKeyword';
 import { readAmount, readCookingMeasure } from './readAmount';
 import { KANJI_NUMERAL } from './readNumeral';
 import { createToken, type LineContext, type Token } from './token';
-import { NON_NUMERAL_WORDS } from '../vocabulary/numerals';
-import { matchSpelling } from '../vocabulary/spellingTable';
-import { SUFFIXES } from '../vocabulary/suffixes';
 
 /** Kanji numerals are a number only as a whole word or before a listed suffix, unlike 八百屋. */
 function readKanjiAmount(line: LineContext, start: number): Token | null {

@@ -1,3 +1,5 @@
+import { SYMBOLS } from '../vocabulary/keywords';
+
 import {
   isDigit,
   MAX_NAME_WORD_COUNT,
@@ -7,12 +9,12 @@ import {
   skipSpaces,
 } from './characters';
 import { LITERAL_AT_DIGIT, LITERAL_AT_LETTER, LITERAL_AT_SYMBOL } from './literalPatterns';
-import { readAmount, readBareNumber, readPrefixedMoney } from './readAmount';
+import { readAmount, readPrefixedMoney } from './readAmount';
+import { readSimpleAmount } from './readSimpleAmount';
 import { readTimeRange } from './readTimeRange';
 import { readConversion, readRate } from './readUnitPhrase';
 import { readWord } from './readWord';
 import { createToken, type LineContext, type Token, type TokenKind } from './token';
-import { SYMBOLS } from '../vocabulary/keywords';
 
 function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
   const end = skipPattern(pattern, text, start);
@@ -34,8 +36,9 @@ function readMultiWordName(line: LineContext, start: number, firstWordEnd: numbe
     const nextEnd = skipPattern(NEXT_NAME_WORD, line.text, end);
     if (nextEnd === end) break;
     end = nextEnd;
-    if (line.getBindingKind(line.text.slice(start, end)) === 'variable')
+    if (line.getBindingKind(line.text.slice(start, end)) === 'variable') {
       name = createToken('name', line.text, start, end);
+    }
   }
   return name;
 }
@@ -52,8 +55,9 @@ function readAtLetter(
   const bindingKind = line.getBindingKind(text.slice(start, nameEnd));
   if (bindingKind === 'variable') return createToken('name', text, start, nameEnd);
   // The digits of a name that is assigned further down, such as 単価2, are not an amount.
-  if (bindingKind === 'forward' && isDigit(text, nameEnd - 1))
+  if (bindingKind === 'forward' && isDigit(text, nameEnd - 1)) {
     return createToken('word', text, start, nameEnd);
+  }
   return (
     readUnitPhrase(line, start, previous) ??
     readLiteral(LITERAL_AT_LETTER, text, start) ??
@@ -95,7 +99,7 @@ function readAtSymbol(line: LineContext, start: number, previous: Token | undefi
 function readAtDigit(line: LineContext, start: number): Token | null {
   const { text } = line;
   return (
-    readBareNumber(text, start) ??
+    readSimpleAmount(text, start) ??
     readTimeRange(text, start) ??
     readLiteral(LITERAL_AT_DIGIT, text, start) ??
     readAmount(line, start)
@@ -108,6 +112,9 @@ function readToken(line: LineContext, start: number, previous: Token | undefined
   if (operatorKind) return readAtOperator(line, start, operatorKind, previous);
   const number = isDigit(text, start) && readAtDigit(line, start);
   if (number) return number;
+  // After a quantity, a unit wins over a name.
+  const conversion = previous?.value?.unit && readConversion(line, start);
+  if (conversion) return conversion;
   const nameEnd = skipPattern(NAME, text, start);
   return nameEnd > start
     ? readAtLetter(line, start, nameEnd, previous)

@@ -1,8 +1,9 @@
 import { LineError } from '../errors';
-import { type Decimal, divideDecimals, ONE, raiseDecimal } from './decimal';
-import { copyValue, createValue, type Value } from './value';
 import { type Currency, UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
 import type { Unit } from '../vocabulary/units';
+
+import { type Decimal, divideDecimals, ONE, raiseDecimal } from './decimal';
+import { copyValue, createValue, type Value } from './value';
 
 export function convertAmount({ amount, unit }: Value, targetUnit: Unit | null): Decimal {
   if (unit === targetUnit) return amount;

@@ -1,7 +1,8 @@
 import type { Amount } from '../types';
-import type { Decimal } from './decimal';
 import type { Currency } from '../vocabulary/currencies';
 import type { Unit } from '../vocabulary/units';
+
+import type { Decimal } from './decimal';
 
 /** Immutable once an expression or a line holds it. */
 export type Value = {

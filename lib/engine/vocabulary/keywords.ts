@@ -1,5 +1,6 @@
-import { createSpellingTable, createWordSet, splitWords } from './spellingTable';
 import type { SumKind, TokenKind } from '../tokenize/token';
+
+import { createSpellingTable, createWordSet, splitWords } from './spellingTable';
 
 export const SYMBOLS = new Map<string, TokenKind>([
   ['+', 'plus'],

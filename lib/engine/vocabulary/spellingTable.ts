@@ -45,8 +45,9 @@ export function matchSpelling<Meaning>(
   if (!candidates) return undefined;
   for (let rank = 0; rank < candidates.length; rank++) {
     const spelling = candidates[rank].text;
-    if (text.startsWith(spelling, index) && !splitsLatinWord(text, index + spelling.length))
+    if (text.startsWith(spelling, index) && !splitsLatinWord(text, index + spelling.length)) {
       return candidates[rank];
+    }
   }
   return undefined;
 }

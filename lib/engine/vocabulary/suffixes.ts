@@ -38,6 +38,10 @@ export const SUFFIXES = createSpellingTable<Suffix>([
   [{ kind: 'counter' }, `${JAPANESE_COUNTERS}, ${ENGLISH_COUNTERS}, ${OTHER_COUNTERS}`],
 ]);
 
+export const SUFFIX_BY_SPELLING = new Map(
+  [...SUFFIXES.values()].flat().map(({ text, meaning }) => [text, meaning]),
+);
+
 /** Words after a slash that name a rate's denominator and are not units: /月, /night. */
 export const RATE_WORDS = createSpellingTable([
   [null, `${JAPANESE_COUNTERS}, ${ENGLISH_COUNTERS}, ea, each, session, visit, trip, ドル, ユーロ`],

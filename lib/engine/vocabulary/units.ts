@@ -1,5 +1,6 @@
-import { createSpellingTable } from './spellingTable';
 import { type Decimal, ExactDecimal } from '../values/decimal';
+
+import { createSpellingTable } from './spellingTable';
 
 type Dimension = 'length' | 'weight' | 'time' | 'volume' | 'area';
 

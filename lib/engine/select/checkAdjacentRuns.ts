@@ -1,0 +1,44 @@
+import { LineError } from '../errors';
+import type { Token } from '../tokenize/token';
+
+import { isMonthAndDay } from './markDates';
+import type { Run } from './splitRuns';
+import { areTouching, getSpan, isInteger, isQuantity, joinTokenTexts } from './tokenQueries';
+
+const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
+const NUMBER_SEPARATORS = new Set(',、.。');
+const DIGIT_GROUP = /^\d{3}(?!\d)/;
+const LEADING_ZERO = /^0\d/;
+
+/** 2(3+4), (1+2)3, 2a. */
+function isImplicitProduct(last: Token, first: Token): boolean {
+  if (last.kind === 'close') return true;
+  return first.position === 'prefix' ? !isQuantity(last) : first.kind === 'name' && isInteger(last);
+}
+
+/** 1、200円, 1 000円, 4時間30, 1000〜2000円. */
+function isOneNumber(last: Token, separator: string, first: Token): boolean {
+  if (!isInteger(last) && !(isQuantity(last) && isInteger(first, 2))) return false;
+  if (NUMBER_SEPARATORS.has(separator)) {
+    return DIGIT_GROUP.test(first.text) || first.start === last.end + 1;
+  }
+  return separator === '~' || areTouching(last, first) || LEADING_ZERO.test(first.text);
+}
+
+/** Rejects two runs that read as one number or one product, whatever their rank. */
+export function checkAdjacentRuns(left: Run, right: Run): void {
+  if (isMonthAndDay(left.tokens)) return;
+  const last = left.tokens[left.tokens.length - 1];
+  const first = right.tokens[0];
+  const separator = joinTokenTexts(right.textBefore);
+  const spans = [getSpan(left.tokens), getSpan(right.tokens)];
+  const gap = { start: last.end, end: first.start };
+
+  if (separator === '' && isInteger(last, 2) && FRACTION.test(joinTokenTexts(right.tokens))) {
+    throw new LineError('mixedFraction', spans, { fix: { ...gap, replacement: ' and ' } });
+  }
+  if (separator === '' && isImplicitProduct(last, first)) {
+    throw new LineError('missingOperator', spans, { fix: { ...gap, replacement: ' × ' } });
+  }
+  if (isOneNumber(last, separator, first)) throw new LineError('multipleAmounts', spans);
+}
