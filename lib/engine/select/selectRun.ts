@@ -6,15 +6,7 @@ import { checkAdjacentRuns } from './checkAdjacentRuns';
 import { isSecondItem } from './isSecondItem';
 import { isMonthAndDay } from './markDates';
 import { hasWordBefore, type Run, splitRuns } from './splitRuns';
-import {
-  getSpan,
-  hasCents,
-  isInteger,
-  isMoney,
-  isPercent,
-  isQuantity,
-  joinTokenTexts,
-} from './tokenQueries';
+import { getSpan, hasCents, isInteger, isMoney, isPercent, isQuantity } from './tokenQueries';
 
 const RANK = { detail: 0, quantity: 1, plain: 2, money: 3 };
 
