@@ -46,7 +46,7 @@ export default defineConfig<{ fontScale: number }>({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `expo export -p web --output-dir dist dev && expo serve dev --port ${PORT}`,
+        command: `expo export -p web --output-dir dist dev && expo serve dev/dist --port ${PORT}`,
         port: PORT,
         timeout: 600_000,
       },

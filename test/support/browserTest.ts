@@ -18,6 +18,11 @@ export const test = base.extend({
   openApp: async ({ page, baseURL, fontScale }, provide) => {
     // A dev server given as PREVIEW_URL must not reload the page during a test.
     await page.routeWebSocket(/\/hot$/, () => {});
+    // `expo serve` has no single-page fallback, so a screen's path loads the root document.
+    await page.route(
+      ({ pathname }) => !pathname.includes('.'),
+      (route) => route.continue(route.request().isNavigationRequest() ? { url: baseURL } : {}),
+    );
     await provide(async (path = '/') => {
       const url = new URL(path, baseURL);
       if (fontScale !== 1) url.searchParams.set('fontScale', String(fontScale));
