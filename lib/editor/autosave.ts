@@ -8,7 +8,7 @@ const AUTOSAVE_DELAY_MS = 500;
 /** `total` is undefined when the recalculation of `body` has not finished. A second call then brings it. */
 export type SaveBody = (body: string, total: Amount | null | undefined) => void;
 
-export type Autosave = {
+type Autosave = {
   /** Saves at once if there is an unsaved edit. */
   savePendingEdits(): void;
   /** Saves after each pause in editing. Returns the function that saves once more and stops. */
