@@ -10,6 +10,7 @@ export const ERROR_KIND_BY_CAUSE = {
   multipleAmounts: 'syntax',
   mixedFraction: 'syntax',
   countInSum: 'syntax',
+  priceBasisInLabel: 'syntax',
   ambiguousDash: 'syntax',
   ambiguousTimeRange: 'syntax',
   unknownFunction: 'syntax',

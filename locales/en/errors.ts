@@ -15,6 +15,8 @@ export const errors: Record<ErrorCause, string> = {
     '“{{first}}” and “{{second}}” could be one amount or two. For one, write {{first}} and {{second}}.',
   countInSum:
     '“{{first}}” is a count, so it can’t be added to a price. Type × and its price after it.',
+  priceBasisInLabel:
+    '“{{first}}” is part of the calculation. Write it after the price, as in 198円/100g × 350g.',
   ambiguousDash:
     'The “{{first}}” could be a minus or just a separator. Type − to subtract, or a colon before a price.',
   ambiguousTimeRange:
@@ -39,7 +41,7 @@ export const errors: Record<ErrorCause, string> = {
   quantityNotAllowed:
     'Tax, powers and roots need a number without a unit. Delete “{{first}}”, or mark the price with $ or ¥.',
   periodMismatch:
-    '“{{first}}” and “{{second}}” are different periods. Write both in the same one, as in $50/month × 24 months.',
+    '“{{first}}” and “{{second}}” are different periods. Write both in the same one, as in $50/month × 3 months.',
   currencyMismatch:
     '“{{first}}” and “{{second}}” are different currencies. Multiply one by its exchange rate, as in $20 × ¥150.',
   currencyConversion:

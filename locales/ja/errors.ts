@@ -14,6 +14,7 @@ export const errors: Record<ErrorCause, string> = {
   mixedFraction:
     '「{{first}}」と「{{second}}」がひとつの数かわかりません。帯分数は {{first}}と{{second}} と書いてください。',
   countInSum: '「{{first}}」は数量なので金額に足せません。後ろに × と単価を入力してください。',
+  priceBasisInLabel: '「{{first}}」を計算に入れるには、198円/100g × 350g のように書いてください。',
   ambiguousDash:
     '「{{first}}」が引き算か区切りかわかりません。引き算なら − に、区切りなら : に変えてください。',
   ambiguousTimeRange:
@@ -37,7 +38,7 @@ export const errors: Record<ErrorCause, string> = {
   quantityNotAllowed:
     '税・累乗・ルートは単位のない数に使えます。「{{first}}」を消すか、金額に 円 をつけてください。',
   periodMismatch:
-    '「{{first}}」と「{{second}}」の期間が違います。980円/月 × 24ヶ月 のようにそろえてください。',
+    '「{{first}}」と「{{second}}」の期間が違います。980円/月 × 3ヶ月 のようにそろえてください。',
   currencyMismatch:
     '「{{first}}」と「{{second}}」は通貨が違います。$20 × 150円 のようにレートをかけてください。',
   currencyConversion:

@@ -21,17 +21,18 @@ const TAX_FORMULAS = {
   amount: (amount: Decimal, rate: Decimal): Decimal => amount.times(rate),
 };
 
-function hasCents({ currency, hasDecimals, amount }: Value, step: TaxStep): boolean {
+function roundsToCents({ currency, hasDecimals, amount }: Value, step: TaxStep): boolean {
   if (CURRENCIES_WITH_CENTS.has(currency)) return true;
   return step.isEnglish && currency !== '¥' && (hasDecimals || !amount.isInteger());
 }
 
 function applyTax(value: Value, step: TaxStep, { settings, appliedTaxes }: Scope): Value {
+  if (value.isPercent) throw new LineError('quantityNotAllowed', [], { subjects: ['%'] });
   const rate = typeof step.rate === 'string' ? new ExactDecimal(settings[step.rate]) : step.rate;
   const amount = TAX_FORMULAS[step.operation](requireUnitless(value), rate);
   appliedTaxes.push({ operation: step.operation, rate: rate.toFixed() });
-  const smallestCoin = hasCents(value, step) ? ONE_HUNDREDTH : ONE;
-  return copyValue(value, roundToStep(amount, smallestCoin, settings.taxRounding));
+  const roundingStep = roundsToCents(value, step) ? ONE_HUNDREDTH : ONE;
+  return copyValue(value, roundToStep(amount, roundingStep, settings.taxRounding));
 }
 
 /** Applies a step that has no operand. */

@@ -1,12 +1,15 @@
 import { LineError, requireLineError } from '../errors';
-import type { Chain, Expression, Step } from '../parse/expression';
+import type { Chain, Expression } from '../parse/expression';
 import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
+import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+import { HOURLY_RATE_NAMES } from '../vocabulary/labels';
+import { UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 import { applyStep } from './applyStep';
 import type { Scope } from './scope';
-import { countValues, sumTally } from './tally';
+import { countValues, excludePercentages, addGroups } from './sumGroups';
 
 const subtractValues = (left: Value, right: Value): Value => addValues(left, right, 'minus');
 
@@ -20,63 +23,46 @@ const BINARY_OPERATIONS = {
   discount: subtractValues,
 };
 
-const PHRASE_TYPES = new Set<Step['type']>(['tax', 'discount', 'markup']);
-
-/**
- * A phrase covers the terms back to the previous phrase of its type, so 100 税込 + 200 税込 taxes
- * the 100 once. For each type used so far, this holds the value before those terms, or null while
- * no term follows the phrase.
- */
-type CoveredValues = Map<Step['type'], Value | null>;
-
-function computeStep(
-  value: Value,
-  step: Step,
-  scope: Scope,
-  coveredValues: CoveredValues | null,
-): Value {
-  if (!('operand' in step)) return applyStep(value, step, scope);
-  const operand = computeValue(step.operand, scope);
-  if (coveredValues && (step.type === 'plus' || step.type === 'minus') && !operand.isPercent) {
-    for (const [type, covered] of coveredValues) coveredValues.set(type, covered ?? value);
-  }
-  return BINARY_OPERATIONS[step.type](value, operand);
-}
-
 function computeChain({ first, steps }: Chain, scope: Scope): Value {
   let value = computeValue(first, scope);
-  let coveredValues: CoveredValues | null = null;
   for (let index = 0; index < steps.length; index++) {
     const step = steps[index];
-    const covered = coveredValues?.get(step.type);
     try {
-      value = covered
-        ? addValues(
-            covered,
-            computeStep(subtractValues(value, covered), step, scope, coveredValues),
-          )
-        : computeStep(value, step, scope, coveredValues);
+      value =
+        'operand' in step
+          ? BINARY_OPERATIONS[step.type](value, computeValue(step.operand, scope))
+          : applyStep(value, step, scope);
       checkRange(value.amount);
     } catch (error) {
-      // An operation does not know its position, so its error gets the spans of its two sides here.
+      // An operation has no offsets, so its error gets the spans of its two sides here.
       const { spans } = requireLineError(error);
       if (spans.length === 0) {
         spans.push({ start: first.start, end: (steps[index - 1] ?? first).end }, step);
       }
       throw error;
     }
-    if (PHRASE_TYPES.has(step.type)) (coveredValues ??= new Map()).set(step.type, null);
   }
   return value;
 }
 
+function readName(expression: Extract<Expression, { type: 'name' }>, scope: Scope): Value {
+  const binding = scope.getBinding(expression.name);
+  const value = binding?.value;
+  if (!value) {
+    const hasFailed = binding !== undefined && binding.kind !== 'forward';
+    throw new LineError(hasFailed ? 'failedName' : 'undefinedName', [expression]);
+  }
+  if (!HOURLY_RATE_NAMES.has(expression.name) || value.unit) return value;
+  return { ...value, currency: value.currency ?? UNSPECIFIED_CURRENCY, rateUnit: UNIT_BY_SYMBOL.h };
+}
+
 function computeSum(sum: Extract<Expression, { type: 'sum' }>, scope: Scope): Value {
-  const tally = scope.getLedger().getTally(sum.range);
-  const value = sumTally(tally, sum.unit, sum);
+  const sumGroups = excludePercentages(scope.getAccumulator().getGroups(sum.range));
+  const value = addGroups(sumGroups, sum.unit, sum);
   checkRange(value.amount);
   if (sum.range !== 'average') return value;
-  if (tally.length === 0) throw new LineError('emptyAverage', [sum]);
-  return copyValue(value, divideDecimals(value.amount, countValues(tally)));
+  if (sumGroups.length === 0) throw new LineError('emptyAverage', [sum]);
+  return copyValue(value, divideDecimals(value.amount, countValues(sumGroups)));
 }
 
 export function computeValue(expression: Expression, scope: Scope): Value {
@@ -86,14 +72,10 @@ export function computeValue(expression: Expression, scope: Scope): Value {
       return expression.value;
     case 'chain':
       return computeChain(expression, scope);
-    case 'name': {
-      const binding = scope.getBinding(expression.name);
-      if (binding?.value) return binding.value;
-      const hasFailed = binding !== undefined && binding.kind !== 'forward';
-      throw new LineError(hasFailed ? 'failedName' : 'undefinedName', [expression]);
-    }
+    case 'name':
+      return readName(expression, scope);
     case 'previous': {
-      const { previousValue } = scope.getLedger();
+      const { previousValue } = scope.getAccumulator();
       if (!previousValue) throw new LineError('noPreviousResult', [expression]);
       return previousValue;
     }

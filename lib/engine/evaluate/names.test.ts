@@ -30,6 +30,14 @@ describe('variables', () => {
     expect(getLastResultText(['hourly rate = $25', 'hourly rate - $5'])).toBe('20');
   });
 
+  it('may contain the word total', () => {
+    expect(getLastResultText(['total budget = 5000', '300', 'total budget - total'])).toBe('4,700');
+  });
+
+  it('is unknown when only its numbered sibling is assigned', () => {
+    expect(getLastResultText(['単価1 = 100', '単価1 + 単価3'])).toBe('?unknownVariable');
+  });
+
   it('matches whole words only', () => {
     expect(getLastResultText(['a = 5', 'pasta 300'])).toBe('300');
   });
@@ -117,6 +125,10 @@ describe('references to lines', () => {
       '?unknownVariable',
       '1',
     ]);
+  });
+
+  it('reports an undefined word beside an earlier label', () => {
+    expect(getLastResultText(['予算 50000', '予算 - 食費'])).toBe('?unknownVariable');
   });
 
   it('takes named totals', () => {

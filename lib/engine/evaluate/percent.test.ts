@@ -25,6 +25,7 @@ describe('percentages', () => {
     ['15% of 800', '120'],
     ['900円の1/3', '300'],
     ['1/3 of 900', '300'],
+    ['10000円の3割負担', '3,000'],
     ['400円の2倍', '800'],
   ])('takes a share with の or "of": %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);

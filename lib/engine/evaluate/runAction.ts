@@ -24,7 +24,7 @@ function runTypedTotal(
   scope: Scope,
 ): Outcome | null {
   const typedValue = computeValue(action.expression, scope);
-  if (scope.getLedger().valueCount === 0) return { kind: 'value', value: typedValue };
+  if (!scope.getAccumulator().hasValues) return { kind: 'value', value: typedValue };
   const value = computeValue(action.sum, scope);
   if (matchesSum(typedValue, value)) return { kind: 'total', value };
   return action.fallback ? runAction(action.fallback, scope) : { kind: 'total', value, typedValue };
@@ -39,14 +39,13 @@ export function runAction(action: Action | null, scope: Scope): Outcome | null {
     case 'assignment':
     case 'total':
       return { kind: action.type, value: computeValue(action.expression, scope) };
-    case 'payment': {
-      const kind = scope.getLedger().isBelowTotal ? 'total' : 'value';
-      return { kind, value: computeValue(action.expression, scope) };
-    }
     case 'typedTotal':
       return runTypedTotal(action, scope);
-    case 'afterValues':
-      return runAction(scope.getLedger().valueCount > 0 ? action.action : action.otherwise, scope);
+    case 'conditional':
+      return runAction(
+        scope.getAccumulator()[action.condition] ? action.action : action.fallback,
+        scope,
+      );
     case 'error':
       throw action.error;
   }

@@ -2,7 +2,7 @@ import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings } from '../types';
 import type { Value } from '../values/value';
 
-import type { Ledger } from './Ledger';
+import type { SumAccumulator } from './SumAccumulator';
 
 /** `value` is null for a forward name, and for a name whose line failed. */
 export type Binding = { kind: BindingKind; value: Value | null };
@@ -11,7 +11,7 @@ export type Binding = { kind: BindingKind; value: Value | null };
 export type Scope = {
   settings: CalculationSettings;
   getBinding: (name: string) => Binding | undefined;
-  getLedger: () => Ledger;
+  getAccumulator: () => SumAccumulator;
   /** Collects the taxes that the line applies. */
   appliedTaxes: AppliedTax[];
 };

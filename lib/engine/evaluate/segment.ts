@@ -1,9 +1,9 @@
 import type { Value } from '../values/value';
 
-import { type Tally, updateTally } from './tally';
+import { type SumGroups, updateGroups } from './sumGroups';
 
 /** The value lines between two lines that read a sum. */
-export type Segment = { values: Value[]; tally: Tally };
+export type Segment = { values: Value[]; sumGroups: SumGroups };
 
 /**
  * Sums `values`. An unchanged line keeps its Value object, so with the same segment of the
@@ -27,8 +27,8 @@ export function createSegment(values: Value[], previous: Segment | null): Segmen
   }
 
   const isUpdateCheaper = previous && addedValues.length + removedValues.length < values.length;
-  const tally = isUpdateCheaper
-    ? updateTally(previous.tally, addedValues, removedValues)
-    : updateTally([], values, []);
-  return { values, tally };
+  const sumGroups = isUpdateCheaper
+    ? updateGroups(previous.sumGroups, addedValues, removedValues)
+    : updateGroups([], values, []);
+  return { values, sumGroups };
 }

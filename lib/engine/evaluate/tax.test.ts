@@ -44,6 +44,18 @@ describe('tax phrases', () => {
     expect(getResultText('100 軽減 + 200 + 300 税込')).toBe('658');
   });
 
+  it('multiplies only its own terms by a factor after it', () => {
+    expect(getResultText('パン 150円 軽減 × 2 + 洗剤 300円 税込 × 3')).toBe('1,314');
+  });
+
+  it('covers a discounted term once', () => {
+    expect(getResultText('1000 税込 + 2000 20%オフ 税込')).toBe('2,860');
+  });
+
+  it.each(['1000 税込(8%)', '1000 税込(軽減)'])('takes a rate in parentheses: %s', (line) => {
+    expect(getResultText(line)).toBe('1,080');
+  });
+
   it('stops at an opening parenthesis', () => {
     expect(getResultText('100 + (200 税込)')).toBe('320');
   });
@@ -88,6 +100,9 @@ describe('rounding phrases', () => {
   it.each([
     ['20,000 ÷ 7 100円単位で切り上げ', '2,900'],
     ['12,345円 千円未満切り捨て', '12,000'],
+    ['34700 ÷ 6 千円単位で切り上げ', '6,000'],
+    ['34700÷6 100円単位に切り上げ', '5,800'],
+    ['34700÷6 100円で切り上げ', '5,800'],
     ['100 / 7 round up to the nearest 5', '15'],
   ])('rounds to a step: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);

@@ -63,6 +63,7 @@ describe('quantities', () => {
   it.each([
     ['砂糖 小さじ2杯', '10 ml'],
     ['醤油大さじ1と1/2', '22.5 ml'],
+    ['大さじ1杯半', '22.5 ml'],
     ['水 2カップ', '400 ml'],
   ])('shows cooking measures in ml: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
@@ -131,8 +132,35 @@ describe('money', () => {
     expect(getResultText(line)).toBe(expected);
   });
 
-  it('refuses a rate and a duration of different periods', () => {
-    expect(getResultText('$50/month × 2 years')).toBe('?unitMismatch');
+  it.each([
+    ['$50/month × 2 years', '1,200'],
+    ['2 years × $50/month', '1,200'],
+    ['1000円/週 × 14日', '2,000'],
+  ])('converts a counted period to that of its rate: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['$15/h × 40 × 2 weeks', '1,200'],
+    ['1000円/h × 8時間 × 20日', '160,000'],
+  ])('repeats the hours for a longer period after them: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('refuses a period that does not convert to that of its rate', () => {
+    expect(getResultText('$50/month × 2 weeks')).toBe('?unitMismatch');
+  });
+
+  it('reads 時給 as a rate per hour', () => {
+    expect(getResultText('時給1200円 × 90分')).toBe('1,800');
+  });
+
+  it('reads a variable named 時給 as a rate per hour', () => {
+    expect(getLastResultText(['時給 = 1000', '時給 × 30分'])).toBe('500');
+  });
+
+  it('divides by a quantity after "per"', () => {
+    expect(getResultText('$4 per 100g × 350g')).toBe('14');
   });
 
   it('refuses two currencies in a sum', () => {

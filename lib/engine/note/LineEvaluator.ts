@@ -1,8 +1,8 @@
 import { requireLineError } from '../errors';
 import { createDiagnostic } from '../evaluate/createDiagnostic';
-import { Ledger } from '../evaluate/Ledger';
 import { type Outcome, runAction } from '../evaluate/runAction';
 import type { Binding, Scope } from '../evaluate/scope';
+import { SumAccumulator } from '../evaluate/SumAccumulator';
 import { parseSource } from '../parse/parseSource';
 import type { Statement } from '../parse/statement';
 import type { BindingKind } from '../tokenize/token';
@@ -26,11 +26,11 @@ function createBinding(
 
 /** Evaluates the lines of one note from top to bottom, and records what each of them reads. */
 export class LineEvaluator implements Scope {
-  readonly ledger = new Ledger();
+  readonly accumulator = new SumAccumulator();
   readonly bindings = new Map<string, Binding>();
   appliedTaxes: AppliedTax[] = [];
   private dependencies: Dependency[] = [];
-  private readsLedger = false;
+  private readsAccumulator = false;
 
   constructor(readonly settings: CalculationSettings) {}
 
@@ -40,9 +40,9 @@ export class LineEvaluator implements Scope {
     return binding;
   }
 
-  getLedger(): Ledger {
-    this.readsLedger = true;
-    return this.ledger;
+  getAccumulator(): SumAccumulator {
+    this.readsAccumulator = true;
+    return this.accumulator;
   }
 
   /** `previous` is this line's record from the previous evaluation, possibly for another text. */
@@ -72,11 +72,11 @@ export class LineEvaluator implements Scope {
   private readonly getBindingKind = (name: string): BindingKind | undefined =>
     this.getBinding(name)?.kind;
 
-  private isResultValid({ dependencies, readsLedger }: LineRecord): boolean {
+  private isResultValid({ dependencies, readsAccumulator }: LineRecord): boolean {
     for (let index = 0; index < dependencies.length; index++) {
       if (this.bindings.get(dependencies[index].name) !== dependencies[index].binding) return false;
     }
-    return !readsLedger;
+    return !readsAccumulator;
   }
 
   private isStatementValid({ dependencies }: LineRecord): boolean {
@@ -91,9 +91,9 @@ export class LineEvaluator implements Scope {
     statement: Statement,
     previous: LineRecord | undefined,
   ): LineRecord {
-    this.readsLedger = false;
+    this.readsAccumulator = false;
     this.appliedTaxes = [];
-    this.ledger.segment = previous?.segment ?? null;
+    this.accumulator.segment = previous?.segment ?? null;
 
     let outcome: Outcome | null = null;
     let diagnostic: Diagnostic | null = null;
@@ -104,7 +104,9 @@ export class LineEvaluator implements Scope {
     }
     const result = createLineResult(index, text, statement, outcome, diagnostic);
     if (outcome && this.appliedTaxes.length > 0) result.appliedTax = getOnlyTax(this.appliedTaxes);
-    if (statement.closes && result.kind !== 'value') this.getLedger().closeRange(statement.closes);
+    if (statement.closes && result.kind !== 'value') {
+      this.getAccumulator().closeRange(statement.closes);
+    }
 
     // An equal result keeps its objects, so the lines that depend on it stay valid.
     let value: Value | null = outcome?.value ?? null;
@@ -113,9 +115,18 @@ export class LineEvaluator implements Scope {
       ? createBinding(statement.bindingKind, value, previous)
       : null;
 
-    const { dependencies, readsLedger } = this;
-    const segment = readsLedger ? this.ledger.segment : null;
-    return { result, statement, value, binding, isFirstLine, dependencies, readsLedger, segment };
+    const { dependencies, readsAccumulator } = this;
+    const segment = readsAccumulator ? this.accumulator.segment : null;
+    return {
+      result,
+      statement,
+      value,
+      binding,
+      isFirstLine,
+      dependencies,
+      readsAccumulator,
+      segment,
+    };
   }
 
   /** A label names its line only if the note never assigns that name. */
@@ -128,10 +139,13 @@ export class LineEvaluator implements Scope {
 
   private commitRecord({ result, statement, value, binding }: LineRecord): void {
     if (binding && statement.name !== null) this.bindings.set(statement.name, binding);
-    this.ledger.recordResult(result.kind, value);
+    this.accumulator.recordResult(result.kind, value);
+    if (result.kind === 'value' && binding && value?.amount.isPositive()) {
+      this.accumulator.hasDashedLabels = binding.kind === 'dashedLabel';
+    }
     // A receipt's payment lines continue below a rule, but not below other text.
-    if (result.kind === 'none' && this.ledger.isBelowTotal) {
-      this.ledger.isBelowTotal = RULED_LINE.test(result.text);
+    if (result.kind === 'none' && this.accumulator.isBelowTotal) {
+      this.accumulator.isBelowTotal = RULED_LINE.test(result.text);
     }
   }
 }

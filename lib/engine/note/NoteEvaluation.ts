@@ -103,10 +103,14 @@ export class NoteEvaluation {
   }
 
   private createResult(): NoteResult {
-    const { ledger, settings } = this.evaluator;
-    ledger.segment = this.previousSegment;
-    const result = { lines: this.lineResults, ...summarizeNote(ledger) };
-    statesByResult.set(result, { settings, records: this.records, lastSegment: ledger.segment });
+    const { accumulator, settings } = this.evaluator;
+    accumulator.segment = this.previousSegment;
+    const result = { lines: this.lineResults, ...summarizeNote(accumulator) };
+    statesByResult.set(result, {
+      settings,
+      records: this.records,
+      lastSegment: accumulator.segment,
+    });
     return result;
   }
 }

@@ -16,6 +16,6 @@ export type LineRecord = {
   binding: Binding | null;
   isFirstLine: boolean;
   dependencies: Dependency[];
-  readsLedger: boolean;
+  readsAccumulator: boolean;
   segment: Segment | null;
 };

@@ -1,26 +1,32 @@
-import type { Ledger } from '../evaluate/Ledger';
-import { countValues, listCurrencies, listUnits, sumTally } from '../evaluate/tally';
+import type { SumAccumulator } from '../evaluate/SumAccumulator';
+import {
+  countValues,
+  excludePercentages,
+  listCurrencies,
+  listUnits,
+  addGroups,
+} from '../evaluate/sumGroups';
 import type { NoteResult } from '../types';
 import { isTooLarge } from '../values/decimal';
 import { toAmount } from '../values/value';
 
 /** The note total: the plain numbers if there are any, else the quantities of a single dimension. */
-export function summarizeNote(ledger: Ledger): Omit<NoteResult, 'lines'> {
-  const tally = ledger.getTally('grandTotal');
-  const plainTally = tally.filter((group) => !group.unit);
-  const countedTally = plainTally.length > 0 ? plainTally : tally;
-  const unit = plainTally.length > 0 ? null : ledger.firstUnit;
+export function summarizeNote(accumulator: SumAccumulator): Omit<NoteResult, 'lines'> {
+  const sumGroups = excludePercentages(accumulator.getGroups('grandTotal'));
+  const plainGroups = sumGroups.filter((group) => !group.unit);
+  const countedGroups = plainGroups.length > 0 ? plainGroups : sumGroups;
+  const unit = plainGroups.length > 0 ? null : accumulator.firstUnit;
   const isSummable =
-    countedTally.length > 0 &&
-    listCurrencies(countedTally).length <= 1 &&
-    listUnits(countedTally).every(({ dimension }) => dimension === unit?.dimension);
+    countedGroups.length > 0 &&
+    listCurrencies(countedGroups).length <= 1 &&
+    listUnits(countedGroups).every(({ dimension }) => dimension === unit?.dimension);
 
-  const sum = isSummable ? sumTally(countedTally, unit, { start: 0, end: 0 }) : null;
+  const sum = isSummable ? addGroups(countedGroups, unit, { start: 0, end: 0 }) : null;
   const total = sum && !isTooLarge(sum.amount) ? toAmount(sum) : null;
-  const countedLineCount = total ? countValues(countedTally) : 0;
+  const countedLineCount = total ? countValues(countedGroups) : 0;
   return {
     total,
     countedLineCount,
-    excludedLineCount: ledger.valueCount - countedLineCount + ledger.errorCount,
+    excludedLineCount: accumulator.valueCount - countedLineCount + accumulator.errorCount,
   };
 }

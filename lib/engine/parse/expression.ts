@@ -4,7 +4,7 @@ import type { Decimal, RoundingMode } from '../values/decimal';
 import type { Value } from '../values/value';
 import type { Unit } from '../vocabulary/units';
 
-/** The lines that a sum covers; see Ledger. */
+/** The lines that a sum covers; see SumAccumulator. */
 export type SumRange = SumKind | 'openSection' | 'openSubtotal';
 
 export type BinaryOperator = 'plus' | 'minus' | 'times' | 'divide' | 'power';

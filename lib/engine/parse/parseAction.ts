@@ -2,12 +2,12 @@ import { LineError } from '../errors';
 import { getSpan, isPercent, isPrice } from '../select/tokenQueries';
 import type { Assignment } from '../tokenize/lineStructure';
 import { isSumKind } from '../tokenize/token';
-import { DEDUCTION_LABELS, hasPaymentWord, isRestatementLabel } from '../vocabulary/labels';
+import { DEDUCTION_LABELS, isPaymentLabel, isRestatementLabel } from '../vocabulary/labels';
 
-import { createChain, createSum } from './expression';
+import { createChain } from './expression';
 import { parseExpression } from './parseExpression';
 import { parseSectionAdjustment } from './parseSectionAdjustment';
-import { parseLabelledSum, parseSumArithmetic } from './parseSumLine';
+import { parseLabelledSum, parseSumArithmetic, referToLastSubtotal } from './parseSumLine';
 import type { Action, MarkedLine } from './statement';
 
 function parseAssignment(
@@ -16,10 +16,10 @@ function parseAssignment(
 ): Action | null {
   if (tokens.length === 0) throw new LineError('missingOperand', [{ start, end: valueStart }]);
   if (run.length === 0) return null;
-  const namesSubtotal = run.length === 1 && run[0].kind === 'subtotal';
+  if (run.length > 1) referToLastSubtotal(run);
   return {
     type: 'assignment',
-    expression: namesSubtotal ? createSum('openSubtotal', run[0]) : parseExpression(run),
+    expression: parseExpression(run),
   };
 }
 
@@ -36,7 +36,14 @@ function parseItem({ run, label }: MarkedLine): Action {
       ]),
     };
   }
-  return { type: hasPaymentWord(label.name) ? 'payment' : 'value', expression };
+  const value: Action = { type: 'value', expression };
+  if (!isPaymentLabel(label.name)) return value;
+  return {
+    type: 'conditional',
+    condition: 'isBelowTotal',
+    action: { type: 'total', expression },
+    fallback: value,
+  };
 }
 
 /** Returns null for a line without a result. Throws LineError for invalid arithmetic. */
@@ -49,5 +56,5 @@ export function parseAction(line: MarkedLine): Action | null {
   if (sectionAdjustment || run.length === 0) return sectionAdjustment;
   // "卵 20%引き" names a discount without its price.
   if (run.length === 2 && isPercent(run[0]) && run[1].kind === 'off') return null;
-  return run.some((token) => isSumKind(token.kind)) ? parseSumArithmetic(run) : parseItem(line);
+  return run.some((token) => isSumKind(token.kind)) ? parseSumArithmetic(line) : parseItem(line);
 }

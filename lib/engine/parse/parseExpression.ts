@@ -12,6 +12,7 @@ import { LineError } from '../errors';
 import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
 import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
 
+import { applyPhrase, joinTerms, type Term } from './applyPhrase';
 import {
   type BinaryOperator,
   createBinaryStep,
@@ -29,15 +30,13 @@ import {
 } from './phraseSteps';
 import { TokenCursor } from './TokenCursor';
 
-type OperatorTable = Partial<Record<TokenKind, BinaryOperator>>;
-
-const ADDITIVE_OPERATORS: OperatorTable = {
+const ADDITIVE_OPERATORS: Partial<Record<TokenKind, Term['operator']>> = {
   plus: 'plus',
   positive: 'plus',
   minus: 'minus',
   negative: 'minus',
 };
-const MULTIPLICATIVE_OPERATORS: OperatorTable = {
+const MULTIPLICATIVE_OPERATORS: Partial<Record<TokenKind, BinaryOperator>> = {
   times: 'times',
   at: 'times',
   of: 'times',
@@ -68,7 +67,7 @@ function parseGroup(cursor: TokenCursor, open: Token): Expression {
 function parsePrimary(cursor: TokenCursor): Expression {
   const token = cursor.takeToken();
   const { kind, start, end } = token;
-  if (token.value && token.position === 'operand') return createLiteral(token.value, token);
+  if (token.value && token.syntaxRole === 'operand') return createLiteral(token.value, token);
   if (kind === 'name') return { type: 'name', name: token.text, start, end };
   if (kind === 'open') return parseGroup(cursor, token);
   if (kind === 'previous') return { type: 'previous', start, end };
@@ -86,7 +85,7 @@ function parsePrimary(cursor: TokenCursor): Expression {
 
 function parsePower(cursor: TokenCursor): Expression {
   const base = parsePrimary(cursor);
-  if (cursor.next?.position !== 'postfix' && cursor.next?.kind !== 'power') return base;
+  if (cursor.next?.syntaxRole !== 'postfix' && cursor.next?.kind !== 'power') return base;
   const steps: Step[] = [];
   if (cursor.next?.kind === 'per') {
     const { unit, start, end } = cursor.takeToken();
@@ -116,7 +115,7 @@ function parseAdjustment(cursor: TokenCursor): Step & { operand: Expression } {
 }
 
 function parsePhrase(cursor: TokenCursor, token: Token): Step | null {
-  if (token.position === 'operand' && isAdjustment(cursor.peekToken(1))) {
+  if (token.syntaxRole === 'operand' && isAdjustment(cursor.peekToken(1))) {
     return parseAdjustment(cursor);
   }
   if (token.kind === 'discount') {
@@ -162,20 +161,20 @@ function parseProduct(cursor: TokenCursor): Expression {
 
 function parseChain(cursor: TokenCursor): Expression {
   const first = parseProduct(cursor);
-  const steps: Step[] = [];
+  if (!cursor.next) return first;
+  const terms: Term[] = [{ operator: 'plus', expression: first, hasPhrase: false, hasTax: false }];
   while (cursor.next) {
     const operator = ADDITIVE_OPERATORS[cursor.next.kind];
     if (operator) {
       cursor.takeToken();
-      steps.push(createBinaryStep(operator, parseProduct(cursor)));
+      terms.push({ operator, expression: parseProduct(cursor), hasPhrase: false, hasTax: false });
       continue;
     }
     const phrase = parsePhrase(cursor, cursor.next);
     if (!phrase) break;
-    steps.push(phrase);
-    parseFactors(cursor, steps);
+    applyPhrase(terms, parseFactors(cursor, [phrase]));
   }
-  return createChain(first, steps);
+  return joinTerms(terms);
 }
 
 export function parseExpression(tokens: Token[]): Expression {

@@ -10,10 +10,10 @@ import {
   findContentStart,
   isHeading,
 } from '../tokenize/lineStructure';
-import type { LineContext } from '../tokenize/token';
+import type { LineContext, TokenKind } from '../tokenize/token';
 import { tokenizeLine } from '../tokenize/tokenizeLine';
 import type { Span } from '../types';
-import { SUM_WORDS } from '../vocabulary/keywords';
+import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 
 import { checkCounts } from './checkCounts';
 import { parseAction } from './parseAction';
@@ -27,13 +27,19 @@ export type ParsedLine = {
   content: Span;
 };
 
-function findClosedRange({ tokens, run, sumLabel }: MarkedLine): Statement['closes'] {
-  const kind = sumLabel?.kind ?? (run.length === 1 ? run[0].kind : null);
-  if (kind === 'subtotal') return 'subtotal';
-  if (sumLabel) return kind === 'average' ? null : 'section';
-  return tokens.some((token) => token.kind === 'total' || token.kind === 'grandTotal')
-    ? 'section'
-    : null;
+const CLOSED_RANGES = new Map<TokenKind | undefined, Statement['closes']>([
+  ['total', 'section'],
+  ['grandTotal', 'section'],
+  ['subtotal', 'subtotal'],
+]);
+
+function findClosedRange({ tokens, sumLabel, assignment }: MarkedLine): Statement['closes'] {
+  // The tokens are searched, and not the run, so that a line with a syntax error closes its range too.
+  const kind =
+    sumLabel?.kind ??
+    SUM_KIND_BY_WORD.get(assignment?.name ?? '') ??
+    tokens.find((token) => CLOSED_RANGES.has(token.kind))?.kind;
+  return CLOSED_RANGES.get(kind) ?? null;
 }
 
 function createStatement(
@@ -44,7 +50,7 @@ function createStatement(
 ): Statement {
   const { run, label, sumLabel, assignment } = marked;
   const expressionSpan = run.length > 0 ? getSpan(run) : (sumLabel?.token ?? content);
-  const labelName = label.name === '' || SUM_WORDS.has(label.name) ? null : label.name;
+  const labelName = label.name === '' || SUM_KIND_BY_WORD.has(label.name) ? null : label.name;
   const labelKind = label.isDashed ? 'dashedLabel' : 'label';
   return {
     action,
@@ -76,7 +82,7 @@ export function parseLine(line: LineContext): ParsedLine {
       marked.sumLabel = markText(line, tokens, assignment !== null);
       marked.run = selectRun(line, tokens);
       marked.label = readLabel(line, tokens, marked.run);
-      checkCounts(marked.run);
+      checkCounts(marked);
     }
     action = parseAction(marked);
   } catch (error) {

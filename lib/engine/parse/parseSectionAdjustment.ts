@@ -1,6 +1,6 @@
 import { getSpan, isPercent } from '../select/tokenQueries';
 import type { Token } from '../tokenize/token';
-import { hasDiscountWord, TAX_LABELS } from '../vocabulary/labels';
+import { isDiscountLabel, isSaleLabel, SURCHARGE_LABELS, TAX_LABELS } from '../vocabulary/labels';
 
 import { createBinaryStep, createChain, createSum, type Step } from './expression';
 import { parseExpression } from './parseExpression';
@@ -27,17 +27,39 @@ function parseDiscountSteps({ run, label }: MarkedLine): Step[] | null {
     kind === 'off' || kind === 'minus' || kind === 'negative';
   const operands = run.filter((token) => !isDiscountMark(token));
   if (operands.length !== 1 || !isPercent(operands[0])) return null;
-  const isDiscount = label.name === '' ? run[1]?.kind === 'off' : hasDiscountWord(label.name);
+  const isDiscount =
+    isDiscountLabel(label.name) || (run[1]?.kind === 'off' && isSaleLabel(label.name));
   return isDiscount
     ? [createBinaryStep('times', parseExpression(operands)), { type: 'negate', ...getSpan(run) }]
     : null;
 }
 
-/** 消費税, Tax 8% or 割引 10% alone on a line applies to the section's sum, as on a receipt. */
+function parseSurcharge(run: Token[]): Action {
+  const rate = parseExpression(run);
+  const expression = createChain(createSum('lastSubtotal', rate), [
+    createBinaryStep('times', rate),
+  ]);
+  return {
+    type: 'conditional',
+    condition: 'hasValues',
+    action: { type: 'value', expression },
+    fallback: { type: 'value', expression: rate },
+  };
+}
+
+/** 消費税, Tip 18% or 割引 10% alone on a line applies to the section's sum, as on a receipt. */
 export function parseSectionAdjustment(line: MarkedLine): Action | null {
   if (line.run.length > 2 || line.run[0]?.value?.isPercent === false) return null;
+  if (line.run.length === 1 && isPercent(line.run[0]) && SURCHARGE_LABELS.has(line.label.name)) {
+    return parseSurcharge(line.run);
+  }
   const steps = parseTaxSteps(line) ?? parseDiscountSteps(line);
   if (!steps) return null;
   const expression = createChain(createSum('total', steps[0]), steps);
-  return { type: 'afterValues', action: { type: 'value', expression }, otherwise: null };
+  return {
+    type: 'conditional',
+    condition: 'hasValues',
+    action: { type: 'value', expression },
+    fallback: null,
+  };
 }

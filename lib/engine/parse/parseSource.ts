@@ -16,7 +16,7 @@ export function findAssignedName(source: string): string | null {
   return findAssignment(text, findContentStart(text))?.name ?? null;
 }
 
-function refuseLongLine(source: string): Statement {
+function createLineTooLongStatement(source: string): Statement {
   const error = new LineError('lineTooLong', [], {
     subjects: [MAX_LINE_LENGTH.toLocaleString('en-US')],
   });
@@ -36,7 +36,7 @@ export function parseSource(
   isFirstLine: boolean,
   getBindingKind: LineContext['getBindingKind'],
 ): Statement {
-  if (source.length > MAX_LINE_LENGTH) return refuseLongLine(source);
+  if (source.length > MAX_LINE_LENGTH) return createLineTooLongStatement(source);
   const { text, offsets } = normalizeLine(source);
   return parseLine({ source, text, offsets, isFirstLine, getBindingKind }).statement;
 }

@@ -1,8 +1,7 @@
 import { LineError } from '../errors';
 import type { SumLabel } from '../select/extractSumLabel';
-import { endsOperand, isEnglishWord, isMoney } from '../select/tokenQueries';
-import { isSumKind, type SumKind, type Token, type TokenKind } from '../tokenize/token';
-import { SUM_QUALIFIERS } from '../vocabulary/labels';
+import { endsOperand, getSpan, isMoney } from '../select/tokenQueries';
+import { isSumKind, setKind, type SumKind, type Token, type TokenKind } from '../tokenize/token';
 
 import { createSum, type SumRange } from './expression';
 import { parseExpression } from './parseExpression';
@@ -24,30 +23,43 @@ const RESTATING_KINDS = new Set<TokenKind>([
   'discount',
 ]);
 
+function requireValues(action: Action, fallback: Action | null): Action {
+  return { type: 'conditional', condition: 'hasValues', action, fallback };
+}
+
 /** Parses a line that a sum keyword labels: 合計, Food total, 合計 6,622円. */
-export function parseLabelledSum({ tokens, run }: MarkedLine, { kind, token }: SumLabel): Action {
-  const sum = createSum(OPEN_RANGES[kind] ?? kind, token);
-  const index = tokens.indexOf(token);
-  const next = tokens[index + 1];
-  const mayBeName = next?.kind === 'word' && isEnglishWord(next) && !SUM_QUALIFIERS.has(next.text);
+export function parseLabelledSum(
+  { run }: MarkedLine,
+  { kind, token, mayBeItem, isVariable }: SumLabel,
+): Action {
   if (run.length === 0) {
-    const action: Action = { type: 'total', expression: sum };
-    return mayBeName ? { type: 'afterValues', action, otherwise: null } : action;
+    const total: Action = {
+      type: 'total',
+      expression: createSum(OPEN_RANGES[kind] ?? kind, token),
+    };
+    if (!isVariable) return mayBeItem ? requireValues(total, null) : total;
+    return requireValues(total, {
+      type: 'total',
+      expression: { ...getSpan([token]), type: 'name', name: token.text },
+    });
   }
 
   const expression = parseExpression(run);
   const value: Action = { type: 'value', expression };
   if (run.filter(endsOperand).length > 1) {
-    return { type: 'afterValues', action: { type: 'total', expression }, otherwise: value };
+    return requireValues({ type: 'total', expression }, value);
   }
-  // "Total Wine $45", "2泊 合計 24,000円" and "平均 500円" may be ordinary items.
-  const followsCount = tokens
-    .slice(0, index)
-    .some((other) => other.kind === 'literal' && other.value);
-  const isTentative = mayBeName || followsCount || kind === 'average';
-  // A typed total directly below another restates it.
-  const typedSum = kind === 'total' ? createSum(kind, token) : sum;
-  return { type: 'typedTotal', expression, sum: typedSum, fallback: isTentative ? value : null };
+  return {
+    type: 'typedTotal',
+    expression,
+    sum: createSum(kind, token),
+    fallback: mayBeItem ? value : null,
+  };
+}
+
+/** In "小計 + 送料" the keyword means the subtotal line above, not the lines since it. */
+export function referToLastSubtotal(run: Token[]): void {
+  for (const token of run) if (token.kind === 'subtotal') setKind(token, 'lastSubtotal');
 }
 
 /** Whether `run` is a fee or a discount on the subtotal, such as 小計 × 10%. */
@@ -59,26 +71,41 @@ function isShareOfSubtotal(run: Token[], sums: Token[]): boolean {
   );
 }
 
-/** Parses a line that has a sum as an operand: 合計 ÷ 3. */
-export function parseSumArithmetic(run: Token[]): Action {
-  const expression = parseExpression(run);
-  const sums = run
-    .filter((token) => isSumKind(token.kind))
-    .sort((left, right) => right.text.length - left.text.length);
-  // Without earlier lines of those names, both sides of 収入合計 − 支出合計 would be the same sum.
-  if (sums.some((token) => token.kind === sums[0].kind && token.text !== sums[0].text)) {
-    throw new LineError('undefinedName', [sums[0]]);
-  }
-  if (isShareOfSubtotal(run, sums)) return { type: 'value', expression };
+/** Without earlier lines of those names, both sides of 収入合計 − 支出合計 would be the same sum. */
+function checkSumNames(sums: Token[]): void {
+  const compound = sums.find((sum) =>
+    sums.some(
+      (other) =>
+        other.kind === sum.kind && other.text !== sum.text && other.text.length <= sum.text.length,
+    ),
+  );
+  if (compound) throw new LineError('undefinedName', [compound]);
+}
 
-  const total: Action = { type: 'total', expression };
-  // In "Total - $45" the dash is a separator if the sum is $45.
-  const mayBeTyped = run.length === 3 && run[1].text === '-' && isMoney(run[2]);
-  if (!mayBeTyped) return total;
-  return {
+/** The dash of "Total - $45" is a separator if the items above have one, or if the sum is $45. */
+function parseDashedTotal([sumToken, , amount]: Token[], subtraction: Action): Action {
+  const typedTotal = {
     type: 'typedTotal',
-    expression: parseExpression([run[2]]),
-    sum: parseExpression([run[0]]),
-    fallback: total,
+    expression: parseExpression([amount]),
+    sum: parseExpression([sumToken]),
+  } as const;
+  return {
+    type: 'conditional',
+    condition: 'hasDashedLabels',
+    action: { ...typedTotal, fallback: null },
+    fallback: { ...typedTotal, fallback: subtraction },
   };
+}
+
+/** Parses a line that has a sum as an operand: 合計 ÷ 3. */
+export function parseSumArithmetic({ run, label }: MarkedLine): Action {
+  const sums = run.filter((token) => isSumKind(token.kind));
+  checkSumNames(sums);
+  const isShare = isShareOfSubtotal(run, sums);
+  if (isShare || label.name !== '' || run.some((token) => token.kind === 'name')) {
+    referToLastSubtotal(run);
+  }
+  const action: Action = { type: isShare ? 'value' : 'total', expression: parseExpression(run) };
+  const isDashed = run.length === 3 && run[1].text === '-' && isMoney(run[2]);
+  return isDashed && !label.name.includes(' ') ? parseDashedTotal(run, action) : action;
 }

@@ -20,12 +20,14 @@ export function readLabel(line: NormalizedLine, tokens: Token[], run: Token[]): 
   const runIndex = run.length > 0 ? tokens.indexOf(run[0]) : tokens.length;
   const before = tokens.slice(0, runIndex);
   const after = tokens.slice(tokens.indexOf(run[run.length - 1]) + 1);
-  const isWord = (token: Token): boolean => token.kind === 'word';
+  const isWord = (token: Token): boolean => token.kind === 'word' && token.text !== '円';
   const side = before.some(isWord) || !after.some(isWord) ? before : after;
   const parts = side.filter((token) => !SEPARATORS.has(token.text));
+  // The text runs to the next token, so that it includes a remark, which has no tokens.
+  const end = tokens[tokens.indexOf(parts[parts.length - 1]) + 1]?.start ?? parts.at(-1)?.end;
   return {
-    text: parts.length > 0 ? sliceSource(line, parts[0].start, parts[parts.length - 1].end) : '',
+    text: parts.length > 0 ? sliceSource(line, parts[0].start, end).trim() : '',
     name: joinTokenTexts(side.filter(isWord)),
-    isDashed: tokens[runIndex - 1]?.text === '-' || run[0]?.position === 'prefix',
+    isDashed: tokens[runIndex - 1]?.text === '-' || run[0]?.syntaxRole === 'prefix',
   };
 }

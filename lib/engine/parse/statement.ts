@@ -17,6 +17,8 @@ export type MarkedLine = {
   assignment: Assignment | null;
 };
 
+export type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels';
+
 /** What a line does once it is evaluated. */
 export type Action =
   /** Adds to the sums. */
@@ -26,10 +28,8 @@ export type Action =
   | { type: 'total'; expression: Expression }
   /** A total with an amount typed after it. `fallback` replaces it when the two differ. */
   | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
-  /** Restates the total directly below one, and is a value elsewhere: 現金 5,000円. */
-  | { type: 'payment'; expression: Expression }
-  /** Runs `action` if a value line is above it: 消費税 is a heading at the top of a note. */
-  | { type: 'afterValues'; action: Action; otherwise: Action | null }
+  /** Depends on the lines above: 消費税 is a heading at the top of a note. */
+  | { type: 'conditional'; condition: Condition; action: Action; fallback: Action | null }
   | { type: 'error'; error: LineError };
 
 export type Statement = {

@@ -23,8 +23,12 @@ function sumItems(items: Item[]): Decimal {
 
 function listCountedItems(result: NoteResult, total: Amount): Item[] {
   const unit = total.unit === null ? null : UNIT_BY_SYMBOL[total.unit];
-  return getRecords(result).flatMap(({ result: line, value }) => {
-    if (line.kind !== 'value' || !value || value.unit?.dimension !== unit?.dimension) return [];
+  const valueRecords = getRecords(result).filter((record) => record.result.kind === 'value');
+  const countsPercentages = valueRecords.every(({ value }) => value?.isPercent);
+  return valueRecords.flatMap(({ result: line, value }) => {
+    if (value?.isPercent !== countsPercentages || value.unit?.dimension !== unit?.dimension) {
+      return [];
+    }
     return [{ label: line.label || line.expression, amount: convertAmount(value, unit) }];
   });
 }

@@ -33,7 +33,7 @@ function listHighlights(
     });
   } else if (sumLabel) {
     highlights.push({ ...sumLabel.token, role: 'keyword' });
-  } else if (statement.action?.type === 'afterValues' && run.length === 0) {
+  } else if (statement.action?.type === 'conditional' && run.length === 0) {
     highlights.push({ ...content, role: 'keyword' });
   } else if (!statement.action && line.isFirstLine) {
     highlights.push({ start: 0, end: content.end, role: 'heading' });

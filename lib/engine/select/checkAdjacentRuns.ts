@@ -3,26 +3,37 @@ import type { Token } from '../tokenize/token';
 
 import { isMonthAndDay } from './markDates';
 import type { Run } from './splitRuns';
-import { areTouching, getSpan, isInteger, isQuantity, joinTokenTexts } from './tokenQueries';
+import { areAdjacent, getSpan, isInteger, isQuantity, joinTokenTexts } from './tokenQueries';
 
 const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
 const NUMBER_SEPARATORS = new Set(',、.。');
 const DIGIT_GROUP = /^\d{3}(?!\d)/;
+const MULTIPLIER_ENDING = /[千万億兆]$/;
+const SMALL_INTEGER_ENDING = /(?:^|[^\d.,$€£¥])\d{1,2}$/;
 const LEADING_ZERO = /^0\d/;
 
 /** 2(3+4), (1+2)3, 2a. */
 function isImplicitProduct(last: Token, first: Token): boolean {
   if (last.kind === 'close') return true;
-  return first.position === 'prefix' ? !isQuantity(last) : first.kind === 'name' && isInteger(last);
+  return first.syntaxRole === 'prefix'
+    ? !isQuantity(last)
+    : first.kind === 'name' && isInteger(last);
 }
 
-/** 1、200円, 1 000円, 4時間30, 1000〜2000円. */
+/** 1、200円, 1 000円, 3万 5000円, 5 ft 10, 4時間30, 1000〜2000円. */
 function isOneNumber(last: Token, separator: string, first: Token): boolean {
+  if (
+    separator === '' &&
+    (MULTIPLIER_ENDING.test(last.text) ||
+      (last.value?.unit?.symbol === 'ft' && isInteger(first, 2)))
+  ) {
+    return true;
+  }
   if (!isInteger(last) && !(isQuantity(last) && isInteger(first, 2))) return false;
   if (NUMBER_SEPARATORS.has(separator)) {
     return DIGIT_GROUP.test(first.text) || first.start === last.end + 1;
   }
-  return separator === '~' || areTouching(last, first) || LEADING_ZERO.test(first.text);
+  return separator === '~' || areAdjacent(last, first) || LEADING_ZERO.test(first.text);
 }
 
 /** Rejects two runs that read as one number or one product, whatever their rank. */
@@ -34,7 +45,11 @@ export function checkAdjacentRuns(left: Run, right: Run): void {
   const spans = [getSpan(left.tokens), getSpan(right.tokens)];
   const gap = { start: last.end, end: first.start };
 
-  if (separator === '' && isInteger(last, 2) && FRACTION.test(joinTokenTexts(right.tokens))) {
+  if (
+    separator === '' &&
+    SMALL_INTEGER_ENDING.test(last.text) &&
+    FRACTION.test(joinTokenTexts(right.tokens))
+  ) {
     throw new LineError('mixedFraction', spans, { fix: { ...gap, replacement: ' and ' } });
   }
   if (separator === '' && isImplicitProduct(last, first)) {

@@ -2,7 +2,7 @@ import { isDigit } from '../tokenize/characters';
 import type { LineContext, Token } from '../tokenize/token';
 
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   isAdjustment,
@@ -53,7 +53,7 @@ function isJuxtaposedName({ words, previous, right }: WordSequence, tokenCount: 
   if (name.kind !== 'name') return false;
   const followsNumber = isPrice(previous) && !isMoney(previous);
   return (
-    right?.kind === 'open' || (followsNumber && (tokenCount === 2 || areTouching(previous, name)))
+    right?.kind === 'open' || (followsNumber && (tokenCount === 2 || areAdjacent(previous, name)))
   );
 }
 
@@ -70,7 +70,7 @@ function describesAmount({ words, left, next }: WordSequence): boolean {
   return (
     !isMultiplicative(next) ||
     isMoney(left) ||
-    areTouching(left, lastWord) ||
+    areAdjacent(left, lastWord) ||
     isEnglishWord(lastWord)
   );
 }
@@ -117,7 +117,7 @@ export function findOperand(
   const previous = tokens[start - 1];
   const left = findArithmeticNeighbor(tokens, start, -1);
   const right = findArithmeticNeighbor(tokens, end - 1, 1);
-  const precedesPhrase = right?.position === 'postfix' || isAdjustment(tokens[end + 1]);
+  const precedesPhrase = right?.syntaxRole === 'postfix' || isAdjustment(tokens[end + 1]);
   const sequence = {
     words: tokens.slice(start, end),
     previous,
@@ -129,9 +129,9 @@ export function findOperand(
 
   if (isJuxtaposedName(sequence, tokens.length)) return sequence.words.slice(-1);
   if (isLabel(sequence)) return [];
-  if (previous?.position === 'infix' || previous?.position === 'prefix') {
+  if (previous?.syntaxRole === 'infix' || previous?.syntaxRole === 'prefix') {
     return findRightOperand(line, sequence);
   }
-  if (right?.position === 'infix' || precedesPhrase) return findLeftOperand(line, sequence);
+  if (right?.syntaxRole === 'infix' || precedesPhrase) return findLeftOperand(line, sequence);
   return left || right ? [] : findLoneOperand(line, tokens, sequence, isAssignment);
 }

@@ -1,7 +1,7 @@
 import type { Token } from '../tokenize/token';
 
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   isMoney,
@@ -10,14 +10,14 @@ import {
 
 /** The slash of "w/ the 5" joins words, and the dash of "Day 2 - $45" is a separator. */
 function isOperation(tokens: Token[], operator: Neighbor, number: Token): boolean {
-  if (!operator || operator.position === 'operand') return false;
-  if (operator.position === 'prefix') return operator.start < number.start;
+  if (!operator || operator.syntaxRole === 'operand') return false;
+  if (operator.syntaxRole === 'prefix') return operator.start < number.start;
   const index = tokens.indexOf(operator);
   const previous = tokens[index - 1];
   const next = tokens[index + 1];
   if (operator.text !== '-') return previous?.kind !== 'word' || next?.kind !== 'word';
-  const isOwnSign = next === number && areTouching(operator, number);
-  return isOwnSign || (endsOperand(previous) && !isMoney(next) && next?.position !== 'text');
+  const isOwnSign = next === number && areAdjacent(operator, number);
+  return isOwnSign || (endsOperand(previous) && !isMoney(next) && next?.syntaxRole !== 'text');
 }
 
 /** Whether an operator, a parenthesis or a phrase takes the number at `index`. */

@@ -21,9 +21,9 @@ export function isPureArithmetic(tokens: Token[]): boolean {
       if (!isOperand(token, previous)) return false;
     } else {
       if (token.kind === 'close' || token.kind === 'conversion') continue;
-      if (token.position !== 'infix' || !isOperator(token)) return false;
+      if (token.syntaxRole !== 'infix' || !isOperator(token)) return false;
     }
     expectsOperand = !expectsOperand;
   }
-  return !expectsOperand;
+  return !expectsOperand && (tokens.length > 1 || tokens[0].kind === 'amount');
 }

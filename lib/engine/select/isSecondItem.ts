@@ -3,7 +3,7 @@ import type { Token } from '../tokenize/token';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 
 import { hasWordBefore, type Run } from './splitRuns';
-import { areTouching, hasCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
+import { areAdjacent, endsInCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
 
 /** The 0.38 of ゲルペン0.38 is not a yen price, and beside $9.89 neither 1.5 nor 451 is a price. */
 function couldBePrice({ tokens }: Run, selected: Run): boolean {
@@ -17,8 +17,8 @@ function couldBePrice({ tokens }: Run, selected: Run): boolean {
   const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
   if (isYen) return value.amount.isInteger() && value.amount.gte(10);
   return (
-    hasCents(tokens[0]) ||
-    (value.amount.isInteger() && (value.amount.lt(100) || !selected.tokens.some(hasCents)))
+    endsInCents(tokens[0]) ||
+    (value.amount.isInteger() && (value.amount.lt(100) || !selected.tokens.some(endsInCents)))
   );
 }
 
@@ -38,9 +38,9 @@ function isInsideEnglishName(line: NormalizedLine, wordBefore: Token, textAfter:
 /** In "ピアノ25の練習曲 880円" the number touches its words, and the price does not. */
 function isInsideJapaneseName(number: Token, { tokens, textBefore }: Run): boolean {
   return (
-    areTouching(number, textBefore[0]) &&
+    areAdjacent(number, textBefore[0]) &&
     textBefore[0].kind === 'word' &&
-    !areTouching(textBefore[textBefore.length - 1], tokens[0])
+    !areAdjacent(textBefore[textBefore.length - 1], tokens[0])
   );
 }
 

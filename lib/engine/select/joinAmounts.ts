@@ -3,7 +3,9 @@ import { addValues } from '../values/arithmetic';
 import type { Value } from '../values/value';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
-import { areTouching, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
+import { areAdjacent, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
+
+const ROUND_YEN = /^[15][0,]*円/;
 
 /** A token that replaces the first `tokenCount` tokens. */
 type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
@@ -35,21 +37,25 @@ function joinQuantities(tokens: Token[]): Join | null {
 function joinRange([low, mark, high, next]: Token[]): Join | null {
   if (!low.value || !high?.value) return null;
   const isHyphenated =
-    mark.text === '-' && isInteger(low) && areTouching(low, mark) && areTouching(mark, high);
+    mark.text === '-' && isInteger(low) && areAdjacent(low, mark) && areAdjacent(mark, high);
   if (mark.text !== '~' && !isHyphenated) return null;
 
   const isAscending = low.value.amount.lessThan(high.value.amount);
   const isRange =
     (isAscending && (high.kind === 'count' || isQuantity(high))) ||
     (isInteger(high, 2) &&
-      ((isQuantity(low) && areTouching(low, mark)) ||
+      ((isQuantity(low) && areAdjacent(low, mark)) ||
         (isInteger(low, isAscending ? 2 : 1) && next?.kind === 'word')));
   return isRange ? { kind: 'literal', value: null, tokenCount: 3 } : null;
 }
 
 /** 100円単位で切り上げ, 切り上げ 100円単位, round up to the nearest 5. */
 function joinRoundingStep(tokens: Token[]): Join | null {
-  if (tokens[1].kind !== 'step' && tokens[2]?.kind !== 'step') return null;
+  const hasStepWord =
+    tokens[1].kind === 'step' ||
+    tokens[2]?.kind === 'step' ||
+    (tokens[1].text === 'で' && ROUND_YEN.test(tokens[0].text));
+  if (!hasStepWord) return null;
   const tokenCount = tokens[2]?.kind === 'word' ? 4 : 3;
   const phrase = tokens.slice(0, tokenCount);
   const rounding = [phrase[0], phrase[tokenCount - 1]].find(isRounding);
@@ -63,10 +69,13 @@ const MAX_JOINED_TOKEN_COUNT = 4;
 export function joinAmounts(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length - 1; index++) {
     if (!tokens[index].value && !isRounding(tokens[index])) continue;
-    const upcoming = tokens.slice(index, index + MAX_JOINED_TOKEN_COUNT);
-    const join = joinQuantities(upcoming) ?? joinRange(upcoming) ?? joinRoundingStep(upcoming);
+    const lookaheadTokens = tokens.slice(index, index + MAX_JOINED_TOKEN_COUNT);
+    const join =
+      joinQuantities(lookaheadTokens) ??
+      joinRange(lookaheadTokens) ??
+      joinRoundingStep(lookaheadTokens);
     if (!join) continue;
-    const parts = upcoming.slice(0, join.tokenCount);
+    const parts = lookaheadTokens.slice(0, join.tokenCount);
     const token = createToken(join.kind, line.text, parts[0].start, parts[parts.length - 1].end);
     token.value = join.value;
     token.errorCause = parts.find((part) => part.errorCause)?.errorCause ?? null;

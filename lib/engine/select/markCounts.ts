@@ -1,10 +1,11 @@
+import { isUpperCaseAt } from '../normalize';
 import { isHiragana } from '../tokenize/characters';
-import { setKind, type Token } from '../tokenize/token';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
 import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
-import { hasDiscountWord } from '../vocabulary/labels';
+import { isDiscountLabel } from '../vocabulary/labels';
 
 import {
-  areTouching,
+  areAdjacent,
   findArithmeticNeighbor,
   isInteger,
   isMoney,
@@ -19,10 +20,19 @@ const LEADING_ZERO = /^0\d/;
 const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
-function countsNoun(tokens: Token[], index: number): boolean {
+function countsNoun(line: LineContext, tokens: Token[], index: number): boolean {
   for (const word of tokens.slice(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH)) {
     if (word.kind !== 'word' || PREPOSITIONS.has(word.text)) return false;
     if (tokens[index].text === '1') return true;
+    // After a label, a capital starts the name of a shop: Groceries 85 Trader Joes.
+    if (
+      tokens[index - 1]?.kind === 'word' &&
+      isUpperCaseAt(line, word.start) &&
+      !isUpperCaseAt(line, word.start + 1)
+    ) {
+      return false;
+    }
+
     if (PLURAL_NOUN.test(word.text) && !UNCOUNTED_WORDS.has(word.text)) return true;
   }
   return false;
@@ -31,11 +41,11 @@ function countsNoun(tokens: Token[], index: number): boolean {
 /** A size inside a Japanese sentence: 和室6畳→洋室, 30分の休憩. */
 function isEmbeddedQuantity(tokens: Token[], index: number): boolean {
   const [quantity, next, afterNext] = tokens.slice(index, index + 3);
-  if (!isQuantity(quantity) || !areTouching(quantity, next)) return false;
+  if (!isQuantity(quantity) || !areAdjacent(quantity, next)) return false;
   const joinsWord =
     (next.text === '→' || next.text === 'の') &&
     afterNext?.kind === 'word' &&
-    areTouching(next, afterNext);
+    areAdjacent(next, afterNext);
   return joinsWord || (next.kind === 'word' && /^\d/.test(next.text));
 }
 
@@ -46,35 +56,36 @@ function isDescriptivePercent(tokens: Token[], index: number): boolean {
     isPercent(tokens[index]) &&
     next?.kind === 'word' &&
     /^[a-z]/.test(next.text) &&
-    !hasDiscountWord(next.text) &&
-    (index === 0 || tokens[index - 1].position === 'text')
+    !isDiscountLabel(next.text) &&
+    (index === 0 || tokens[index - 1].syntaxRole === 'text')
   );
 }
 
-function isCount(tokens: Token[], index: number): boolean {
+function isCount(line: LineContext, tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (!isInteger(token)) {
     return isEmbeddedQuantity(tokens, index) || isDescriptivePercent(tokens, index);
   }
   // A digit that touches a particle is inside a Japanese sentence: 5のつく日.
-  const touchesWord =
-    areTouching(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);
+  const precedesParticle =
+    areAdjacent(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);
   return (
-    LEADING_ZERO.test(token.text) ||
-    (isInteger(token, 1) && touchesWord) ||
-    ((isInteger(token, 2) || COUNT_VERBS.has(tokens[index - 1]?.text)) && countsNoun(tokens, index))
+    (LEADING_ZERO.test(token.text) && !isInteger(tokens[index - 1], 3)) ||
+    (isInteger(token, 1) && precedesParticle) ||
+    ((isInteger(token, 2) || COUNT_VERBS.has(tokens[index - 1]?.text)) &&
+      countsNoun(line, tokens, index))
   );
 }
 
 /** Marks numbers that are amounts only inside arithmetic, such as counts of a noun and 0042. */
-export function markCounts(tokens: Token[]): void {
+export function markCounts(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
-    if (token.kind === 'amount' && isCount(tokens, index)) setKind(token, 'count');
+    if (token.kind === 'amount' && isCount(line, tokens, index)) setKind(token, 'count');
   });
 }
 
 function expectsOperand(token: Neighbor): boolean {
-  return token?.position === 'infix' || token?.kind === 'open' || token?.kind === 'function';
+  return token?.syntaxRole === 'infix' || token?.kind === 'open' || token?.kind === 'function';
 }
 
 function isInsideArithmetic(tokens: Token[], index: number): boolean {
@@ -85,7 +96,9 @@ function isInsideArithmetic(tokens: Token[], index: number): boolean {
     return !tokens.slice(0, index).some(isMoney(right) ? isMoney : isPrice);
   }
   if (expectsOperand(left) && left?.kind !== 'discount') return true;
-  return (right?.position === 'infix' && right.kind !== 'discount') || right?.kind === 'conversion';
+  return (
+    (right?.syntaxRole === 'infix' && right.kind !== 'discount') || right?.kind === 'conversion'
+  );
 }
 
 export function markCountsOutsideArithmetic(tokens: Token[]): void {

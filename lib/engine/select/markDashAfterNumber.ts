@@ -1,7 +1,7 @@
 import { setKind, type Token } from '../tokenize/token';
 
 import {
-  areTouching,
+  areAdjacent,
   findArithmeticNeighbor,
   isAmount,
   isEnglishWord,
@@ -28,7 +28,7 @@ function markSpacedDash(tokens: Token[], index: number): void {
   const price = findArithmeticNeighbor(tokens, index, 1);
   if (isItemDetail(tokens, index - 1)) {
     const precedesRemark =
-      number.kind === 'count' && next?.position === 'text' && price?.kind !== 'count';
+      number.kind === 'count' && next?.syntaxRole === 'text' && price?.kind !== 'count';
     if (isMoney(price) || precedesRemark) setKind(dash, 'punctuation');
     return;
   }
@@ -45,15 +45,15 @@ function markSpacedDash(tokens: Token[], index: number): void {
 /** After a number that is part of the label, the + or - at `index` is not an operator: 牛乳 1L - 228円. */
 export function markDashAfterNumber(tokens: Token[], index: number): void {
   const [number, dash, next] = tokens.slice(index - 1, index + 2);
-  if (findArithmeticNeighbor(tokens, index - 1, -1)?.position === 'infix') return;
+  if (findArithmeticNeighbor(tokens, index - 1, -1)?.syntaxRole === 'infix') return;
 
-  if (areTouching(number, dash) && dash.kind !== 'negative') {
+  if (areAdjacent(number, dash) && dash.kind !== 'negative') {
     // "365+ glasses $9" starts with a name.
-    const precedesLabel = next?.kind === 'word' && isEnglishWord(next) && !areTouching(dash, next);
+    const precedesLabel = next?.kind === 'word' && isEnglishWord(next) && !areAdjacent(dash, next);
     if (!isInteger(number) || !precedesLabel || !tokens.slice(index).some(isAmount)) return;
     setKind(number, 'literal');
     setKind(dash, 'punctuation');
-  } else if (dash.kind !== 'plus' && areTouching(dash, next)) {
+  } else if (dash.kind !== 'plus' && areAdjacent(dash, next)) {
     if (!isItemDetail(tokens, index - 1) || !isPrice(next)) return;
     setKind(number, 'literal');
     setKind(dash, 'negative');

@@ -1,9 +1,9 @@
 import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
+import { isNegativeLabel } from '../vocabulary/labels';
 
 import { markDashAfterNumber } from './markDashAfterNumber';
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   isAmount,
@@ -20,8 +20,10 @@ function getSignKind(dash: Token): TokenKind {
 function isListMarker(tokens: Token[]): boolean {
   const [marker, next] = tokens;
   if (marker.text !== '-' && marker.text !== '*') return false;
-  if (!areTouching(marker, next)) {
-    return tokens.some((token) => isWordLike(token) || token.kind === 'count');
+  if (!areAdjacent(marker, next)) {
+    return tokens.some(
+      (token) => isWordLike(token) || token.kind === 'count' || token.kind === 'literal',
+    );
   }
   return next.kind === 'word' && (marker.text === '*' || tokens.some(isAmount));
 }
@@ -29,7 +31,7 @@ function isListMarker(tokens: Token[]): boolean {
 /** Whether the word at `index` follows an operator and is thus an operand: 100 + tip - 5. */
 function isRightOperand(line: LineContext, tokens: Token[], index: number): boolean {
   const operator = tokens[index - 1];
-  if (operator?.position !== 'infix' || operator.kind === 'discount') return false;
+  if (operator?.syntaxRole !== 'infix' || operator.kind === 'discount') return false;
   const mayJoinLabel = ['-', '+', '/'].includes(operator.text) && !endsOperand(tokens[index - 2]);
   return !mayJoinLabel || line.getBindingKind(tokens[index].text) !== undefined;
 }
@@ -39,17 +41,18 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
   const [word, dash, next] = tokens.slice(index - 1, index + 2);
   const bindingKind = line.getBindingKind(word.text);
   if (bindingKind === 'forward' || isRightOperand(line, tokens, index - 1)) return;
-  const isDiscount = hasDiscountWord(line.text.slice(0, dash.start));
+  const isDiscount = isNegativeLabel(line.text.slice(0, dash.start));
   const sign = getSignKind(dash);
 
-  if (areTouching(dash, next)) {
-    const isReference = bindingKind === 'label' && !isDiscount;
-    if (areTouching(word, dash) ? isAmount(next) && !isReference : startsOperand(next)) {
+  if (areAdjacent(dash, next)) {
+    // The digits of ETC1200+800 are not calculated, so 800 alone would be a wrong result.
+    const isOperand = (bindingKind === 'label' && !isDiscount) || /\d$/.test(word.text);
+    if (areAdjacent(word, dash) ? isAmount(next) && !isOperand : startsOperand(next)) {
       setKind(dash, sign);
     }
   } else if (isAmount(next) && isDiscount) {
     setKind(dash, sign);
-  } else if (isAmount(next) && areTouching(word, dash) && dash.text !== '−') {
+  } else if (isAmount(next) && areAdjacent(word, dash) && dash.text !== '−') {
     // Disney+ 990
     setKind(dash, 'punctuation');
   } else if (isMoney(next) && dash.text === '-') {
@@ -62,7 +65,7 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
 /** After a date or punctuation, + or - is a sign (Refund: -5) or a separator (Jan 9 - 500). */
 function markDashAfterText(tokens: Token[], index: number): void {
   const [previous, dash, next] = tokens.slice(index - 1, index + 2);
-  if (startsOperand(next) && (areTouching(dash, next) || previous.text === ':')) {
+  if (startsOperand(next) && (areAdjacent(dash, next) || previous.text === ':')) {
     setKind(dash, getSignKind(dash));
   } else if (dash.text === '-' && !findArithmeticNeighbor(tokens, index, -1)) {
     setKind(dash, 'punctuation');
@@ -77,7 +80,7 @@ function markDash(line: LineContext, tokens: Token[], index: number): void {
     markDashAfterNumber(tokens, index);
   } else if (previous?.kind === 'word' && dash.kind !== 'negative') {
     markDashAfterWord(line, tokens, index);
-  } else if (previous?.position === 'text') markDashAfterText(tokens, index);
+  } else if (previous?.syntaxRole === 'text') markDashAfterText(tokens, index);
 }
 
 /** Decides whether each +, - and ▲ is an operator, a sign, a list marker or a label's separator. */

@@ -3,6 +3,8 @@ import { createToken, type LineContext, setKind, type Token } from '../tokenize/
 import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
 
 import {
+  areAdjacent,
+  getNeighbors,
   isEnglishWord,
   isInteger,
   isMoney,
@@ -46,11 +48,11 @@ function startsDateRange(line: LineContext, tokens: Token[], index: number): boo
 function isTitle(line: LineContext, before: Token[], after: Token[]): boolean {
   const otherTokens = [...before, ...after];
   const isOperand = [before.at(-1), after[0]].some(
-    (token) => token?.position === 'infix' && !'-の'.includes(token.text),
+    (token) => token?.syntaxRole === 'infix' && !'-の'.includes(token.text),
   );
   if (isOperand) return false;
-  const isLabelToken = ({ position, kind }: Token): boolean =>
-    position === 'text' || position === 'infix' || kind === 'count';
+  const isLabelToken = ({ syntaxRole, kind }: Token): boolean =>
+    syntaxRole === 'text' || syntaxRole === 'infix' || kind === 'count';
   return line.isFirstLine && otherTokens.some(isWordLike) && otherTokens.every(isLabelToken);
 }
 
@@ -59,26 +61,29 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
   if (operator?.text === '-' || operator?.text === 'の') {
     const isCall = operand?.kind === 'function' && afterOperand?.kind === 'open';
     const isLabel =
-      operand?.position === 'text' ||
+      operand?.syntaxRole === 'text' ||
       (isEnglishWord(operand) && operand?.kind !== 'name' && !isCall);
     return !isLabel && !isMoney(operand);
   }
-  return operator?.kind === 'equals' || (operator?.position === 'infix' && operator.kind !== 'at');
+  return (
+    operator?.kind === 'equals' || (operator?.syntaxRole === 'infix' && operator.kind !== 'at')
+  );
 }
 
 /** After a short label, 1/2 is a division unless its words or its day show a date: 納期 2/4, 現調 2/18. */
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
-  if (word && word.position !== 'text' && !(word.kind === 'of' && label.at(-2)?.kind === 'word')) {
+  if (
+    word &&
+    word.syntaxRole !== 'text' &&
+    !(word.kind === 'of' && label.at(-2)?.kind === 'word')
+  ) {
     return false;
   }
   const next = after[0];
   const precedesText =
-    next !== undefined &&
-    next.position !== 'operand' &&
-    next.position !== 'postfix' &&
-    !QUOTIENT_WORDS.has(next.text);
+    next !== undefined && next.syntaxRole !== 'operand' && next.syntaxRole !== 'postfix';
   return (
     precedesText ||
     isDateWord(word?.text ?? '') ||
@@ -92,24 +97,30 @@ function isDate(line: LineContext, candidate: Candidate): boolean {
   const { before, date, after } = candidate;
   const weekdays = [before.at(-1), after[after[0]?.kind === 'open' ? 1 : 0]];
   if (weekdays.some((token) => token && WEEKDAYS.has(token.text))) return true;
-  if (continuesArithmetic(after)) return false;
+  const suffix = date[2].text.replace(/^\d+ ?/, '') || after[0]?.text;
+  if (continuesArithmetic(after) || QUOTIENT_WORDS.has(suffix)) return false;
   if (before.length > 0) return isTitle(line, before, after) || isLabelledDate(candidate);
   const next: Neighbor = after[0];
-  const precedesLabel = next?.position === 'text' || next?.position === 'infix' || isWordLike(next);
+  const precedesLabel =
+    next?.syntaxRole === 'text' || next?.syntaxRole === 'infix' || isWordLike(next);
   return precedesLabel || date[2].kind !== 'amount';
+}
+
+/** Budget 2027, 家計簿 2027/1, Budget 2026-27. */
+function markTitleYear(line: LineContext, tokens: Token[], index: number): void {
+  const { token, next, afterNext } = getNeighbors(tokens, index);
+  const isPeriod =
+    areAdjacent(token, next) && '/-'.includes(next?.text ?? ' ') && isInteger(afterNext, 2);
+  const end = index + (isPeriod ? DATE_TOKEN_COUNT : 1);
+  if (!isTitle(line, tokens.slice(0, index), tokens.slice(end))) return;
+  for (const part of tokens.slice(index, end)) setKind(part, 'literal');
 }
 
 /** Marks a month/day that is not a division, and the year of a title. */
 export function markDates(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
-    if (
-      line.isFirstLine &&
-      TITLE_YEAR.test(token.text) &&
-      isTitle(line, tokens.slice(0, index), tokens.slice(index + 1))
-    ) {
-      setKind(token, 'literal');
-    }
+    if (line.isFirstLine && TITLE_YEAR.test(token.text)) markTitleYear(line, tokens, index);
     if (!startsMonthAndDay(line, tokens, index)) continue;
 
     const end =

@@ -14,17 +14,28 @@ import {
 } from '../vocabulary/contextWords';
 
 import { isCalculated } from './isCalculated';
-import { areTouching, isInteger, isQuantity, type Neighbor } from './tokenQueries';
+import {
+  areAdjacent,
+  getNeighbors,
+  isEnglishWord,
+  isInteger,
+  isQuantity,
+  isYear,
+  type Neighbor,
+} from './tokenQueries';
 
 const MIN_CODE_LENGTH = 7;
-const YEAR = /^(?:19|20)\d\d$/;
 const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;
 
 /** 注文番号 1234, Invoice 2027-14, 中央区1-12-8, TX 78701. */
 function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): boolean {
-  const isHyphenated = next?.kind === 'minus' && areTouching(number, next);
+  const isHyphenated = next?.kind === 'minus' && areAdjacent(number, next);
   if (CODE_WORDS.has(word.text)) {
-    return isHyphenated || line.isFirstLine || number.text.length >= MIN_CODE_LENGTH;
+    return (
+      isHyphenated ||
+      (line.isFirstLine && word.start === 0) ||
+      number.text.length >= MIN_CODE_LENGTH
+    );
   }
   const isZipCode =
     CITY_STATE_AND_ZIP_CODE.test(line.text.slice(Math.max(0, word.start - 3), number.end)) &&
@@ -39,27 +50,32 @@ function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): 
   );
 }
 
-function isIdentifier(line: LineContext, tokens: Token[], index: number): boolean {
+/** Day 2, Room 614, since 2019, and the end of a title such as "スキー旅行 白馬47". */
+function isIndex(line: LineContext, tokens: Token[], index: number, word: Token): boolean {
   const number = tokens[index];
-  const previous = tokens[index - 1];
-  const separator =
-    previous?.kind === 'punctuation' || APPROXIMATION_WORDS.has(previous?.text)
-      ? previous.text
-      : '';
-  const word = tokens[separator ? index - 2 : index - 1];
+  if (YEAR_LEADING_WORDS.has(word.text) && isYear(number)) return true;
+  const endsLongLabel =
+    word === tokens[index - 1] && tokens[index - 2]?.kind === 'word' && index === tokens.length - 1;
+  if (line.isFirstLine && endsLongLabel && areAdjacent(word, number)) return isInteger(number, 2);
+  // The last word of a longer label does not hide a price: Piano lesson 45.
+  if (!line.isFirstLine && endsLongLabel && isEnglishWord(word) && !isInteger(number, 1)) {
+    return false;
+  }
+  if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
+  return ORDINAL_WORDS.has(word.text) && isInteger(number, 2);
+}
+
+function isIdentifier(line: LineContext, tokens: Token[], index: number): boolean {
+  const { previous, token: number, next } = getNeighbors(tokens, index);
+  if (!previous) return false;
+  const isSeparated = previous.kind === 'punctuation' || APPROXIMATION_WORDS.has(previous.text);
+  const word = isSeparated ? tokens[index - 2] : previous;
   if (word?.kind !== 'word' && word?.kind !== 'count') return false;
   if (isQuantity(number)) return OPENING_HOURS_WORDS.has(word.text);
   if (!isInteger(number)) return false;
-  if (isCode(line, word, number, tokens[index + 1])) return true;
-  if (separator === ':' || isCalculated(tokens, index)) return false;
-  if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
-  // The last word of a title may end in digits: スキー旅行 白馬47.
-  if (line.isFirstLine && index > 1 && isInteger(number, 2) && areTouching(word, number)) {
-    return true;
-  }
+  if (isCode(line, word, number, next)) return true;
   return (
-    (ORDINAL_WORDS.has(word.text) && isInteger(number, 2)) ||
-    (YEAR_LEADING_WORDS.has(word.text) && YEAR.test(number.text))
+    previous.text !== ':' && isIndex(line, tokens, index, word) && !isCalculated(tokens, index)
   );
 }
 
@@ -71,7 +87,7 @@ export function markIdentifiers(line: LineContext, tokens: Token[]): void {
     if (!(isContactLine && isInteger(token)) && !isIdentifier(line, tokens, index)) return;
     setKind(token, 'literal');
     for (let end = index + 1; tokens[end]?.kind === 'minus' && tokens[end + 1]?.value; end += 2) {
-      if (!areTouching(tokens[end - 1], tokens[end])) break;
+      if (!areAdjacent(tokens[end - 1], tokens[end])) break;
       setKind(tokens[end], 'literal');
       setKind(tokens[end + 1], 'literal');
     }

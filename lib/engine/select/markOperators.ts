@@ -4,7 +4,7 @@ import { SYMBOLS } from '../vocabulary/keywords';
 
 import { markWordOperator } from './markWordOperator';
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   getNeighbors,
@@ -43,7 +43,7 @@ function markAtSign(tokens: Token[], index: number): void {
   if (isPrice(price) && price?.value) price.value.currency ??= UNSPECIFIED_CURRENCY;
   const isBetweenOperands =
     endsOperand(findArithmeticNeighbor(tokens, index, -1)) && startsOperand(price);
-  const hasOwnCount = areTouching(token, price) && afterNext?.kind === 'times';
+  const hasOwnCount = areAdjacent(token, price) && afterNext?.kind === 'times';
   if (!isBetweenOperands || hasOwnCount) setKind(token, 'punctuation');
 }
 
@@ -75,7 +75,7 @@ function isJapaneseShare(line: LineContext, tokens: Token[], index: number): boo
   const { previous, next, afterNext } = getNeighbors(tokens, index);
   if (!previous || !next) return false;
   if (
-    isPercent(next) ||
+    next.value?.isPercent ||
     next.kind === 'half' ||
     (next.value && MULTIPLE_OR_FRACTION.test(next.text))
   ) {
@@ -99,7 +99,7 @@ function isFunctionCall(tokens: Token[], index: number): boolean {
   const { token, next } = getNeighbors(tokens, index);
   if (token.text === '√') return true;
   if (token.text === 'sqrt' || token.text === 'half of') return startsOperand(next);
-  return next?.kind === 'open' && areTouching(token, next);
+  return next?.kind === 'open' && areAdjacent(token, next);
 }
 
 function markOperator(line: LineContext, tokens: Token[], index: number): void {
@@ -115,7 +115,11 @@ function markOperator(line: LineContext, tokens: Token[], index: number): void {
     markShareOperator(line, tokens, index);
   } else if (token.kind === 'function') {
     if (!isFunctionCall(tokens, index)) setKind(token, 'word');
-  } else if (token.position === 'infix' && token.kind !== 'discount' && !SYMBOLS.has(token.text)) {
+  } else if (
+    token.syntaxRole === 'infix' &&
+    token.kind !== 'discount' &&
+    !SYMBOLS.has(token.text)
+  ) {
     markWordOperator(line, tokens, index);
   }
 }

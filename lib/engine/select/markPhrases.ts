@@ -1,8 +1,8 @@
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { hasDiscountWord } from '../vocabulary/labels';
+import { isDiscountLabel } from '../vocabulary/labels';
 
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   getNeighbors,
@@ -11,6 +11,7 @@ import {
   isPercent,
   isPrice,
   isQuantity,
+  isRounding,
   isTaxPhrase,
   isWordLike,
   type Neighbor,
@@ -20,7 +21,7 @@ import {
 function hasBase(line: LineContext, tokens: Token[], index: number): boolean {
   const left = findArithmeticNeighbor(tokens, index, -1);
   const word = tokens[tokens[index - 1]?.text === 'の' ? index - 2 : index - 1];
-  if (word?.kind === 'word' && (line.getBindingKind(word.text) || left?.position === 'infix')) {
+  if (word?.kind === 'word' && (line.getBindingKind(word.text) || left?.syntaxRole === 'infix')) {
     return true;
   }
   if (left?.kind !== 'count') return endsOperand(left) || left?.kind === 'of';
@@ -54,9 +55,9 @@ function markTaxPhrase(line: LineContext, tokens: Token[], index: number): void 
 /** 割引 is an operator in 5000 割引 20%, a suffix in 20%割引 and a label in 割引 200円. */
 function markDiscount(line: LineContext, tokens: Token[], index: number): void {
   const { previous, token, next } = getNeighbors(tokens, index);
-  const isLast = !findArithmeticNeighbor(tokens, index, 1) || next?.position === 'postfix';
+  const isLast = !findArithmeticNeighbor(tokens, index, 1) || next?.syntaxRole === 'postfix';
   const followsItsAmount =
-    areTouching(previous, token) || (isMoney(previous) && token.text === 'discount');
+    areAdjacent(previous, token) || isMoney(previous) || tokens[index - 2]?.kind === 'minus';
   if (isPercent(previous) || (isPrice(previous) && isLast && followsItsAmount)) {
     setKind(token, 'off');
   } else if (!hasBase(line, tokens, index) || next?.kind === 'minus' || next?.kind === 'negative') {
@@ -74,8 +75,8 @@ function repeatsSign(adjustment: Token, operator: Neighbor): boolean {
 /** "20% off 500" has its base on the right. In "20%OFF 400円" the price is already discounted. */
 function hasBaseOnRight(tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);
-  const isJapanese = areTouching(previous, token) && next?.value?.currency === '¥';
-  return token.text.startsWith('off') && next?.position === 'operand' && !isJapanese;
+  const isJapanese = areAdjacent(previous, token) && next?.value?.currency === '¥';
+  return token.text.startsWith('off') && next?.syntaxRole === 'operand' && !isJapanese;
 }
 
 function markAdjustment(line: LineContext, tokens: Token[], index: number): void {
@@ -102,7 +103,7 @@ function markAdjustment(line: LineContext, tokens: Token[], index: number): void
 function isNamedDiscount(tokens: Token[], index: number): boolean {
   const [token, next, afterNext] = tokens.slice(index);
   const isBetween = isPrice(tokens[index - 1]) && isPercent(next) && !isAdjustment(afterNext);
-  return isBetween && hasDiscountWord(token.text) && !token.text.includes('ポイント');
+  return isBetween && isDiscountLabel(token.text);
 }
 
 /** Turns tax, discount and rounding keywords into text where they have no amount to apply to. */
@@ -112,11 +113,16 @@ export function markPhrases(line: LineContext, tokens: Token[]): void {
     const token = tokens[index];
     if (token.kind === 'word' && isNamedDiscount(tokens, index)) setKind(token, 'discount');
     if (token.kind === 'discount') markDiscount(line, tokens, index);
-    if (token.position !== 'postfix' || token.kind === 'close') continue;
+    if (token.syntaxRole !== 'postfix' || token.kind === 'close') continue;
 
     if (isTaxPhrase(token)) markTaxPhrase(line, tokens, index);
     else if (isAdjustment(token)) markAdjustment(line, tokens, index);
-    else if (token.kind === 'tax' || isPrice(tokens[index + 1]) || !hasBase(line, tokens, index)) {
+    else if (
+      token.kind === 'tax' ||
+      (isRounding(token) && tokens[index + 1]?.text === 'to') ||
+      isPrice(tokens[index + 1]) ||
+      !hasBase(line, tokens, index)
+    ) {
       setKind(token, 'word');
     }
   }

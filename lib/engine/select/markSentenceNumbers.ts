@@ -7,7 +7,7 @@ import {
 } from '../vocabulary/contextWords';
 
 import { isCalculated } from './isCalculated';
-import { isAmount, isEnglishWord, isInteger } from './tokenQueries';
+import { isAmount, isEnglishWord, isInteger, isYear } from './tokenQueries';
 
 /** Up to this number, an integer in a sentence is usually a count, an hour or a day. */
 const MAX_SMALL_NUMBER = 12;
@@ -26,21 +26,23 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
 
   const nextText = wordsAfter[0].text;
   if (nextText === 'of') return true;
-  // Whether a second amount is a rival is for selectRun to decide.
+  // Whether a second amount conflicts with it is for selectRun to decide.
   if (tokens.filter(isAmount).length > 1 || PRICE_LEADING_WORDS.has(previousText)) return false;
 
   const wordCount = wordsBefore.length + wordsAfter.length;
   if (PRICE_TRAILING_WORDS.has(nextText) || (!isSmall && !isEnglishWord(tokens[index + 1]))) {
     return wordsBefore.length > 1 && wordCount > MAX_LONG_LABEL_WORD_COUNT;
   }
-  if (wordsBefore.length === 0 && wordCount === 1) return false;
-  const isInProperName = wordsBefore.length > 1 && isUpperCaseAt(line, tokens[index - 1].start);
+  if (wordsBefore.length <= 1 && wordsAfter.length === 1 && previousText !== ',') return false;
+  // Client Studio 54 Dental, Quote for a 2016 Civic.
+  const nameWord = isYear(tokens[index]) ? wordsAfter[0] : tokens[index - 1];
+  const isInProperName = wordsBefore.length > 1 && isUpperCaseAt(line, nameWord.start);
   return isSmall || isInProperName || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
 }
 
 /**
  * Marks unmarked integers that belong to an English sentence or name: "table for 5", "Flat 3
- * bills". In "Paid 50 for gas" and "Rent 1200 due Friday" the words show an amount.
+ * bills in May". In "Paid 50 for gas" and "Rent 1200 due Friday" the words show an amount.
  */
 export function markSentenceNumbers(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {

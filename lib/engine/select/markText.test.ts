@@ -93,7 +93,7 @@ describe('text that holds digits', () => {
 
   it.each([
     'table for 5',
-    'Flat 3 bills',
+    'Flat 3 bills in May',
     'Dinner w/ the 5 of us',
     'won 7-4 today',
     'makes about 10',
@@ -107,6 +107,9 @@ describe('text that holds digits', () => {
   it.each([
     ['Paid 50 for gas', '50'],
     ['Rent 1200 due Friday', '1,200'],
+    ['Piano lesson 45', '45'],
+    ['Uber 12 home', '12'],
+    ['Groceries 85 Trader Joes', '85'],
     ['約500くらい', '500'],
   ])('keeps an amount among words: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
@@ -114,6 +117,9 @@ describe('text that holds digits', () => {
 
   it.each([
     ['9,600円÷4人', '2,400'],
+    ['15x4 tickets', '60'],
+    ['ランチ 12/4人', '3'],
+    ['9000円を3人で割る', '3,000'],
     ['3 apples × 120', '360'],
   ])('skips a counter inside arithmetic: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
@@ -158,6 +164,10 @@ describe('text that holds digits', () => {
     expect(getResultText('Coupon - $2')).toBe('-2');
   });
 
+  it('reads a dash as a separator after a word that only contains a discount word', () => {
+    expect(getResultText('会員費 - 3000円')).toBe('3,000');
+  });
+
   it.each([
     ['2,480円(税込)', '2,480'],
     ['宿 9,000円(4,500円×2)', '9,000'],
@@ -185,6 +195,10 @@ describe('text that holds digits', () => {
 describe('titles', () => {
   it('ignores a month/day on the first line', () => {
     expect(getResultTexts(['買い物 3/4', '300'])).toEqual(['', '300']);
+  });
+
+  it('ignores a year and month on the first line', () => {
+    expect(getResultTexts(['家計簿 2027/10', '300'])).toEqual(['', '300']);
   });
 
   it('ignores a year on the first line only', () => {

@@ -1,24 +1,27 @@
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 
 import {
-  areTouching,
+  areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   getNeighbors,
   isAmount,
   isInteger,
   isMoney,
+  isQuantity,
 } from './tokenQueries';
 
 function hasOperands(line: LineContext, tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);
   if (token.text === 'マイナス' && isAmount(next)) return true;
   if (!previous || !next) return false;
+  // "$4 per 100g" states a price, and "$4 per 100g × 350g" calculates with it.
+  if (token.text === 'per') return isQuantity(next) && tokens[index + 2]?.kind === 'times';
   // The last word of "2 x price" is an operand. That of "2 x Latte 9.00" is a label.
   if (next.kind === 'word') {
     return endsOperand(previous) && !findArithmeticNeighbor(tokens, index, 1);
   }
-  if (next.position === 'text' || (next.position === 'postfix' && token.kind !== 'plus')) {
+  if (next.syntaxRole === 'text' || (next.syntaxRole === 'postfix' && token.kind !== 'plus')) {
     return false;
   }
   // In "iPhone 15 Plus $899" the word is part of a name.
@@ -29,7 +32,7 @@ function hasOperands(line: LineContext, tokens: Token[], index: number): boolean
   // "price x 3" has an undefined operand, and "Latte x3" a count.
   return (
     token.text === 'x' &&
-    (!areTouching(token, next) || line.getBindingKind(previous.text) === 'forward')
+    (!areAdjacent(token, next) || line.getBindingKind(previous.text) === 'forward')
   );
 }
 
@@ -37,8 +40,8 @@ function hasOperands(line: LineContext, tokens: Token[], index: number): boolean
 function isAlgebraicX(tokens: Token[], index: number): boolean {
   const { token, next, afterNext } = getNeighbors(tokens, index);
   const precedesSign =
-    next?.kind === 'minus' && !areTouching(token, next) && areTouching(next, afterNext);
-  return token.text === 'x' && next?.position === 'infix' && !precedesSign;
+    next?.kind === 'minus' && !areAdjacent(token, next) && areAdjacent(next, afterNext);
+  return token.text === 'x' && next?.syntaxRole === 'infix' && !precedesSign;
 }
 
 /** Makes text of x, "plus" or a similar word unless it stands between operands. */
@@ -46,6 +49,14 @@ export function markWordOperator(line: LineContext, tokens: Token[], index: numb
   const { previous, token, next } = getNeighbors(tokens, index);
   if (isAlgebraicX(tokens, index)) {
     setKind(token, 'name');
+  } else if (
+    token.kind === 'divide' &&
+    previous?.text === 'で' &&
+    tokens[index - 3]?.text === 'を'
+  ) {
+    // In 9000円を3人で割る the verb comes last, so を stands for it.
+    setKind(tokens[index - 3], 'divide');
+    setKind(token, 'word');
   } else if (!hasOperands(line, tokens, index)) {
     // 2x Latte and Latte x2 are counts.
     const count = [previous, next].find((neighbor) => isInteger(neighbor, 2));

@@ -4,11 +4,13 @@ import { isRestatementLabel } from '../vocabulary/labels';
 
 import { isMonthAndDay } from './markDates';
 import {
-  areTouching,
+  areAdjacent,
   isMoney,
+  isPercent,
   isPrice,
   isQuantity,
   isRounding,
+  isTaxPhrase,
   joinTokenTexts,
 } from './tokenQueries';
 
@@ -25,27 +27,35 @@ function findCloseIndex(tokens: Token[], openIndex: number): number {
 }
 
 function isOperator(token: Token | undefined): boolean {
-  return token?.position === 'infix' && (SYMBOLS.has(token.text) || token.text === 'x');
+  return token?.syntaxRole === 'infix' && (SYMBOLS.has(token.text) || token.text === 'x');
 }
 
-/** (+税), (切り捨て) and a receipt's (内消費税 360円) mean the same without their parentheses. */
+/** (+税), 税込(8%), (切り捨て) and a receipt's (内消費税 360円) mean the same without their parentheses. */
 function isWrappedPhrase({ before, inner }: Group): boolean {
   const [first, second] = inner.filter((token) => token.kind !== 'word');
   const isTax = first?.kind === 'plus' && (second?.kind === 'tax' || second?.kind === 'taxAmount');
+  const previous = before.at(-1);
+  const takesRate =
+    isTaxPhrase(previous) || previous?.kind === 'tax' || previous?.kind === 'discount';
+  const isRate =
+    takesRate && inner.length === 1 && (isPercent(first) || first?.kind === 'reducedRate');
   return (
-    isTax || isRounding(first) || (before.length === 0 && isRestatementLabel(joinTokenTexts(inner)))
+    isTax ||
+    isRate ||
+    isRounding(first) ||
+    (before.length === 0 && isRestatementLabel(joinTokenTexts(inner)))
   );
 }
 
-function holdsOperand(line: LineContext, { inner }: Group): boolean {
+function containsOperand(line: LineContext, { inner }: Group): boolean {
   return inner.some(
-    ({ position, kind, text }) =>
-      position === 'operand' || (kind === 'word' && line.getBindingKind(text)),
+    ({ syntaxRole, kind, text }) =>
+      syntaxRole === 'operand' || (kind === 'word' && line.getBindingKind(text)),
   );
 }
 
 /** After a label, (1/8) is a date. */
-function holdsOperator({ before, inner }: Group): boolean {
+function containsOperator({ before, inner }: Group): boolean {
   return inner.some(isOperator) && !(before.length > 0 && isMonthAndDay(inner));
 }
 
@@ -54,37 +64,46 @@ function precedesOperator(line: LineContext, group: Group): boolean {
   const [operator, next] = group.after;
   if (!isOperator(operator)) return false;
   const isSpacedDash = operator.text === '-' && line.text[operator.start - 1] === ' ';
-  return holdsOperator(group) || !(isSpacedDash && (isMoney(next) || areTouching(operator, next)));
+  return (
+    containsOperator(group) || !(isSpacedDash && (isMoney(next) || areAdjacent(operator, next)))
+  );
 }
 
 /** 17,000円(8,500円×2) and 414 (300g) are remarks. 2(3+4) and 2(3) are not. */
 function isRemarkOnAmount(line: LineContext, group: Group, amount: Token): boolean {
   if (isMoney(amount) || isQuantity(amount)) {
-    return !(holdsOperator(group) && precedesOperator(line, group));
+    return !(containsOperator(group) && precedesOperator(line, group));
   }
-  return !holdsOperator(group) && !group.inner.every(isPrice);
+  return !containsOperator(group) && !group.inner.every(isPrice);
 }
 
 /** 新年会(6人) is a remark. In "ランチ (800+400)" the parentheses hold the line's only arithmetic. */
 function isRemarkOnLabel(line: LineContext, group: Group): boolean {
   const { before, inner, after } = group;
-  if (precedesOperator(line, group) || after[0]?.position === 'postfix') {
-    return inner.every((token) => token.position === 'text' || token.kind === 'count');
+  if (precedesOperator(line, group) || after[0]?.syntaxRole === 'postfix') {
+    return inner.every((token) => token.syntaxRole === 'text' || token.kind === 'count');
   }
-  const holdsText = inner.some((token) => token.position === 'text');
-  if (before.length === 0) return holdsText && !holdsOperator(group);
-  return holdsText || !holdsOperator(group) || before.some(isPrice) || after.some(isPrice);
+  const containsText = inner.some((token) => token.syntaxRole === 'text');
+  if (before.length === 0) return containsText && !containsOperator(group);
+  return containsText || !containsOperator(group) || before.some(isPrice) || after.some(isPrice);
 }
 
 function isRemark(line: LineContext, group: Group): boolean {
   const previous = group.before.at(-1);
-  if (previous?.position === 'prefix' || (isOperator(previous) && previous?.text !== '-')) {
+  if (previous?.syntaxRole === 'prefix' || (isOperator(previous) && previous?.text !== '-')) {
     return false;
   }
-  if (!holdsOperand(line, group)) return true;
+  if (!containsOperand(line, group)) return true;
   if (isOperator(previous)) return false;
-  const followsAmount = previous?.kind === 'amount' || previous?.position === 'postfix';
+  const followsAmount = previous?.kind === 'amount' || previous?.syntaxRole === 'postfix';
   return followsAmount ? isRemarkOnAmount(line, group, previous) : isRemarkOnLabel(line, group);
+}
+
+/** The last token takes in the closing parenthesis, so that the expression's text stays balanced. */
+function unwrapGroup(tokens: Token[], openIndex: number, closeIndex: number): void {
+  const [close] = tokens.splice(closeIndex, 1);
+  if (close && openIndex > 0) tokens[closeIndex - 1].end = close.end;
+  tokens.splice(openIndex, 1);
 }
 
 /** Removes parentheses that are not arithmetic, with their content. */
@@ -97,7 +116,7 @@ export function removeRemarks(line: LineContext, tokens: Token[]): void {
       inner: tokens.slice(index + 1, closeIndex),
       after: tokens.slice(closeIndex + 1),
     };
-    if (isWrappedPhrase(group)) tokens.splice(index, closeIndex - index + 1, ...group.inner);
+    if (isWrappedPhrase(group)) unwrapGroup(tokens, index, closeIndex);
     else if (isRemark(line, group)) tokens.splice(index--, group.inner.length + 2);
     else index = closeIndex;
   }

@@ -3,20 +3,20 @@ import type { Token } from '../tokenize/token';
 import { isQuantity } from './tokenQueries';
 
 function isOperand(token: Token): boolean {
-  return token.position === 'operand';
+  return token.syntaxRole === 'operand';
 }
 
 function hasArithmetic(tokens: Token[]): boolean {
   const operandIndex = tokens.findIndex(isOperand);
-  const isOperation = ({ position }: Token): boolean =>
-    position === 'infix' || position === 'postfix';
+  const isOperation = ({ syntaxRole }: Token): boolean =>
+    syntaxRole === 'infix' || syntaxRole === 'postfix';
   return operandIndex >= 0 && tokens.slice(operandIndex).some(isOperation);
 }
 
 /** 72,000 = 72,000 and 9:00〜17:00 = 8 h, unlike 300g = 900円. */
-function restatesAmount(question: Token[], answer: Token[]): boolean {
-  const amount = question.find(isOperand);
-  const restated = answer.find(isOperand);
+function restatesAmount(leftTokens: Token[], rightTokens: Token[]): boolean {
+  const amount = leftTokens.find(isOperand);
+  const restated = rightTokens.find(isOperand);
   if (!amount?.value || !restated?.value) return false;
   return (
     (isQuantity(amount) && isQuantity(restated)) ||
@@ -28,9 +28,12 @@ function restatesAmount(question: Token[], answer: Token[]): boolean {
 export function removeTypedAnswer(tokens: Token[]): void {
   const index = tokens.findIndex((token) => token.kind === 'equals');
   if (index < 0) return;
-  const question = tokens.slice(0, index);
-  const answer = tokens.slice(index + 1).filter((token) => token.position !== 'postfix');
-  if (!hasArithmetic(answer) && (hasArithmetic(question) || restatesAmount(question, answer))) {
+  const leftTokens = tokens.slice(0, index);
+  const rightTokens = tokens.slice(index + 1).filter((token) => token.syntaxRole !== 'postfix');
+  if (
+    !hasArithmetic(rightTokens) &&
+    (hasArithmetic(leftTokens) || restatesAmount(leftTokens, rightTokens))
+  ) {
     tokens.length = index;
   }
 }

@@ -44,12 +44,18 @@ describe('expression selection', () => {
     },
   );
 
-  it.each(['1、200円', '1 000円', '4時間30', '1 1/2 cups'])(
-    'refuses a number typed in pieces: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('?syntax');
-    },
-  );
+  it.each([
+    '1、200円',
+    '1 000円',
+    '3万 5000円',
+    '12 000',
+    '5 ft 10',
+    '大さじ1 1/2',
+    '4時間30',
+    '1 1/2 cups',
+  ])('refuses a number typed in pieces: %s', (line) => {
+    expect(getResultText(line)).toBe('?syntax');
+  });
 
   it('refuses a range of prices', () => {
     expect(getResultText('1000〜2000円')).toBe('?syntax');

@@ -6,11 +6,23 @@ import { checkAdjacentRuns } from './checkAdjacentRuns';
 import { isSecondItem } from './isSecondItem';
 import { isMonthAndDay } from './markDates';
 import { hasWordBefore, type Run, splitRuns } from './splitRuns';
-import { getSpan, hasCents, isInteger, isMoney, isPercent, isQuantity } from './tokenQueries';
+import {
+  getSpan,
+  endsInCents,
+  isInteger,
+  isMoney,
+  isPercent,
+  isQuantity,
+  joinTokenTexts,
+} from './tokenQueries';
 
 const RANK = { detail: 0, quantity: 1, plain: 2, money: 3 };
 
 const MIN_PRODUCT_CODE_LENGTH = 8;
+
+function isSize({ tokens }: Run): boolean {
+  return /^\d+(?:x\d+)+$/.test(joinTokenTexts(tokens));
+}
 
 function isLabelPercent(run: Run, nextRun: Run): boolean {
   return run.tokens.every(isPercent) && (hasWordBefore(run) || hasWordBefore(nextRun));
@@ -18,22 +30,21 @@ function isLabelPercent(run: Run, nextRun: Run): boolean {
 
 /** On a receipt, integers before a price with cents are a count or a code: 2 Latte 9.00. */
 function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
-  const hasOnlyIntegers = run.tokens.every(
-    (token) => isInteger(token) || token.text === '/' || token.text === 'x',
-  );
+  const hasOnlyIntegers = run.tokens.every((token) => isInteger(token) || token.text === '/');
   const isOwnItem = hasWordBefore(run) && hasWordBefore(nextRun);
-  return hasOnlyIntegers && !isOwnItem && hasCents(nextRun.tokens[0]);
+  return hasOnlyIntegers && !isOwnItem && endsInCents(nextRun.tokens[0]);
 }
 
 /** A run that describes the item when the line has another: a date, a code, 2% milk, 2人+1人. */
 function isDetail(run: Run, nextRun: Run | undefined): boolean {
   const { tokens } = run;
-  const operands = tokens.filter((token) => token.position === 'operand');
+  const operands = tokens.filter((token) => token.syntaxRole === 'operand');
   return (
     isMonthAndDay(tokens) ||
     operands.every((token) => token.kind === 'count') ||
     tokens.every((token) => isInteger(token) && token.text.length >= MIN_PRODUCT_CODE_LENGTH) ||
-    (nextRun !== undefined && (isLabelPercent(run, nextRun) || precedesReceiptPrice(run, nextRun)))
+    (nextRun !== undefined &&
+      (isSize(run) || isLabelPercent(run, nextRun) || precedesReceiptPrice(run, nextRun)))
   );
 }
 
@@ -52,14 +63,14 @@ export function selectRun(line: NormalizedLine, tokens: Token[]): Token[] {
   const ranks = runs.map(rankRun);
   const bestRank = Math.max(...ranks);
   const selected = runs[ranks.indexOf(bestRank)];
-  const rivals = runs.filter(
+  const conflictingRuns = runs.filter(
     (run, index) =>
       ranks[index] === bestRank ||
       (ranks[index] === RANK.plain && isSecondItem(line, run, runs[index + 1], selected)),
   );
-  if (rivals.length === 1) return selected.tokens;
+  if (conflictingRuns.length === 1) return selected.tokens;
   throw new LineError(
     'multipleAmounts',
-    rivals.slice(0, 2).map((run) => getSpan(run.tokens)),
+    conflictingRuns.slice(0, 2).map((run) => getSpan(run.tokens)),
   );
 }

@@ -20,10 +20,10 @@ function continuesRun(tokens: Token[], index: number): boolean {
 /** A date or a clock time in an operand's position stays in the run, so that parsing rejects it. */
 function replacesOperand(tokens: Token[], index: number): boolean {
   const next = tokens[index + 1];
-  const isLast = !startsOperand(next) && next?.position !== 'text';
+  const isLast = !startsOperand(next) && next?.syntaxRole !== 'text';
   return (
     tokens[index].kind === 'literal' &&
-    (tokens[index - 1]?.position === 'infix' || tokens[index - 1]?.kind === 'open') &&
+    (tokens[index - 1]?.syntaxRole === 'infix' || tokens[index - 1]?.kind === 'open') &&
     isLast
   );
 }
@@ -35,7 +35,7 @@ export function splitRuns(tokens: Token[]): Run[] {
   let previous: Token | undefined;
   let depth = 0;
   tokens.forEach((token, index) => {
-    if (token.position === 'text' && !replacesOperand(tokens, index)) {
+    if (token.syntaxRole === 'text' && !replacesOperand(tokens, index)) {
       textBefore.push(token);
       return;
     }
@@ -54,6 +54,6 @@ export function splitRuns(tokens: Token[]): Run[] {
   });
   // Operators without any operand are decoration. +税 alone applies to the section.
   return runs.filter((run) =>
-    run.tokens.some((token) => token.position === 'operand' || token.kind === 'taxAdd'),
+    run.tokens.some((token) => token.syntaxRole === 'operand' || token.kind === 'taxAdd'),
   );
 }

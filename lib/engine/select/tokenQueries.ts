@@ -27,11 +27,11 @@ export function isSign(token: Neighbor): boolean {
 }
 
 export function startsOperand(token: Neighbor): boolean {
-  return token?.position === 'operand' || token?.kind === 'open' || token?.kind === 'function';
+  return token?.syntaxRole === 'operand' || token?.kind === 'open' || token?.kind === 'function';
 }
 
 export function endsOperand(token: Neighbor): boolean {
-  return token?.position === 'operand' || token?.position === 'postfix';
+  return token?.syntaxRole === 'operand' || token?.syntaxRole === 'postfix';
 }
 
 export function isWordLike(token: Neighbor): boolean {
@@ -68,7 +68,11 @@ export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
   );
 }
 
-export function hasCents(token: Token): boolean {
+export function isYear(token: Token): boolean {
+  return /^(?:19[5-9]|20[0-3])\d$/.test(token.text);
+}
+
+export function endsInCents(token: Token): boolean {
   return /\.\d\d$/.test(token.text);
 }
 
@@ -88,7 +92,7 @@ export function isTaxPhrase(token: Neighbor): boolean {
   );
 }
 
-export function areTouching(left: Neighbor, right: Neighbor): boolean {
+export function areAdjacent(left: Neighbor, right: Neighbor): boolean {
   return left !== undefined && left.end === right?.start;
 }
 
@@ -99,7 +103,7 @@ export function findArithmeticNeighbor(
   direction: 1 | -1,
 ): Neighbor {
   let neighborIndex = index + direction;
-  while (tokens[neighborIndex]?.position === 'text') neighborIndex += direction;
+  while (tokens[neighborIndex]?.syntaxRole === 'text') neighborIndex += direction;
   return tokens[neighborIndex];
 }
 
@@ -108,7 +112,7 @@ export function joinTokenTexts(tokens: Token[]): string {
   return tokens
     .map(
       (token, index) =>
-        (index === 0 || areTouching(tokens[index - 1], token) ? '' : ' ') + token.text,
+        (index === 0 || areAdjacent(tokens[index - 1], token) ? '' : ' ') + token.text,
     )
     .join('');
 }

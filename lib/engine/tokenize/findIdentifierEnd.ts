@@ -1,5 +1,5 @@
-import { SUM_WORDS } from '../vocabulary/keywords';
-import { hasDiscountWord } from '../vocabulary/labels';
+import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
+import { isNegativeLabel } from '../vocabulary/labels';
 
 import { IDENTIFIER_TAIL, skipPattern } from './characters';
 import { isAssignedName, type LineContext } from './token';
@@ -8,14 +8,14 @@ const NUMBER = /^[\d,.]+$/;
 const YEN_AMOUNT = /-?[\d,.]+[千万]?円/y;
 
 function isOperandWord(line: LineContext, word: string): boolean {
-  return SUM_WORDS.has(word) || word === 'prev' || isAssignedName(line, word);
+  return SUM_KIND_BY_WORD.has(word) || word === 'prev' || isAssignedName(line, word);
 }
 
 /** Whether the hyphens between `parts` are minus signs: price-tax, 5000-rent, coupon-50. */
 function isSubtraction(line: LineContext, parts: string[]): boolean {
   return (
     parts.some((part) => isOperandWord(line, part)) ||
-    parts.every((part) => NUMBER.test(part) || hasDiscountWord(part) || line.getBindingKind(part))
+    parts.every((part) => NUMBER.test(part) || isNegativeLabel(part) || line.getBindingKind(part))
   );
 }
 

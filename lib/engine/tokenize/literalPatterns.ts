@@ -10,6 +10,8 @@ const MONTH_NAME =
 const ORDINAL_DAY = `${DAY}(?:st|nd|rd|th)?`;
 const STREET_TYPE =
   'st|street|ave|avenue|rd|road|blvd|lane|ln|drive|dr|grove|terrace|crescent|hwy|close|court|ct|place|gardens';
+const SIZED_NOUN =
+  'inch|ft|foot|pan|dish|baking|stud|board|lumber|plywood|post|beam|photo|frame|rug|room';
 const HYPHEN = '[-−]';
 const RANGE_MARK = ' ?[-−~] ?';
 export const MERIDIEM = '[ap]\\.?m\\.?(?![a-z])';
@@ -33,9 +35,9 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   spacedPhone: '0\\d{1,4} (?:\\d{6}|\\d{3,4} \\d{3,4})(?![\\d.,])',
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
   zeroPaddedCode: '\\d{1,8}[-−/]0\\d[-/\\d]*',
+  postalCode: '\\d{3}-\\d{4}(?= ?[^ \\d]{1,4}[都道府県市区])',
   ratio: '\\d{1,2}(?::\\d{1,2})+(?![\\d.,])',
-  nominalSize:
-    '\\d{1,2}(?:x\\d{1,2}){1,2}(?="?[ -](?!x\\b|each|plus|minus|times)[a-z]| - [$€£])(?:[ -]in(?:ch)?\\b)?',
+  nominalSize: `\\d{1,2}(?:x\\d{1,2}){1,2}(?:"|[ -](?:${SIZED_NOUN})s?\\b|(?= - [$€£]))`,
   idiom: '(?:24/7|50/50)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
   streetAddress: `\\d{1,2}丁目[-−\\d]*|\\d{1,5} (?:\\d{0,3}[a-z]+\\.? ){1,3}(?:${STREET_TYPE})\\b`,

@@ -1,4 +1,4 @@
-import { KEYWORDS, SUM_ENDINGS } from '../vocabulary/keywords';
+import { KEYWORDS, SUM_ENDINGS, SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
 import { FILLER_SUFFIXES } from '../vocabulary/suffixes';
 
@@ -33,21 +33,21 @@ export function isKeywordSequence(text: string, index: number): boolean {
 export function matchKeyword(
   text: string,
   index: number,
-  touchesOperand: boolean,
+  followsOperand: boolean,
 ): Spelling<TokenKind> | undefined {
   const keyword = matchSpelling(KEYWORDS, text, index);
   if (!keyword) return undefined;
   const end = index + keyword.text.length;
   if (isLatinLetter(text, index)) {
     const isIdentifier = isDigit(text, end) && keyword.text !== 'x';
-    return isIdentifier || (isLetter(text, end) && !touchesOperand) ? undefined : keyword;
+    return isIdentifier || (isLetter(text, end) && !followsOperand) ? undefined : keyword;
   }
-  const isInflected = touchesOperand && (isHiragana(text, end) || keyword.meaning === 'of');
+  const isInflected = followsOperand && (isHiragana(text, end) || keyword.meaning === 'of');
   const isSign = keyword.meaning === 'minus' && skipPattern(KANJI_NUMERAL, text, end) > end;
   return isInflected || isSign || isKeywordSequence(text, index) ? keyword : undefined;
 }
 
 /** A compound that ends in a sum keyword, such as 食費合計, is that sum. */
 export function getWordKind(word: string): TokenKind {
-  return SUM_ENDINGS.find(({ ending }) => word.endsWith(ending))?.kind ?? 'word';
+  return SUM_KIND_BY_WORD.get(SUM_ENDINGS.find((ending) => word.endsWith(ending)) ?? '') ?? 'word';
 }

@@ -13,7 +13,7 @@ import {
   readProperFraction,
 } from './readFraction';
 import { type Numeral, readNumeral } from './readNumeral';
-import { readSuffix, setUnit } from './readSuffix';
+import { applySuffix, readSuffix } from './readSuffix';
 import { createToken, type LineContext, type Token } from './token';
 
 /** Receipts close an amount with a dash: ¥1,200-. */
@@ -90,7 +90,11 @@ export function readCookingMeasure(line: LineContext, start: number): Token | nu
   const value = createValue(numeral.amount);
   const hasCounter = text[numeral.end] === '杯';
   if (!hasCounter && readSuffix(line, value, numeral.end)) return null;
-  setUnit(value, measure.meaning);
-  const end = hasCounter ? numeral.end + 1 : numeral.end;
+  const end = applySuffix(
+    text,
+    value,
+    { kind: 'unit', unit: measure.meaning },
+    hasCounter ? numeral.end + 1 : numeral.end,
+  );
   return { ...createToken('amount', text, start, end), value, errorCause: numeral.errorCause };
 }

@@ -10,7 +10,7 @@ const KANJI_DIGIT = `[${KANJI_DIGITS.join('')}]`;
 const MULTIPLIER = `[${KANJI_MULTIPLIERS.map(({ characters }) => characters).join('')}]`;
 const DIGITS = `(?:\\d+(?:[.,]\\d+)*|\\.\\d+|${KANJI_DIGIT}+)`;
 /** A space may precede a multiplier that ends the numeral: 3 万円. */
-const SPACED_MULTIPLIER = ' [千万億兆](?=円|[^ぁ-鿿]|$)';
+const SPACED_MULTIPLIER = ' [千万億兆](?=円(?!単位|未満)|[^ぁ-鿿]|$)';
 const NUMERAL = new RegExp(
   `${DIGITS}?(?:${MULTIPLIER}${DIGITS}?){0,20}(?:${SPACED_MULTIPLIER})?`,
   'y',

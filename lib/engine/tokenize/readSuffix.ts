@@ -22,6 +22,7 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   const end = start + spelling.length;
   // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
   if (spelling === 't' && isUpperCaseAt(line, start)) return false;
+  if (text.startsWith('合計', start)) return false;
   // 2 t-shirts
   if (isLatinLetter(text, end + 1) && text[end] === '-') {
     return findIdentifierEnd(line, start, end) === end;
@@ -70,7 +71,7 @@ function readTenthsSubunits(text: string, value: Value, start: number): number {
   return end;
 }
 
-export function setUnit(value: Value, unit: Unit): void {
+function setUnit(value: Value, unit: Unit): void {
   const isCookingMeasure = COOKING_MEASURES.has(unit.symbol);
   value.unit = isCookingMeasure ? UNIT_BY_SYMBOL.ml : unit;
   if (isCookingMeasure) value.amount = value.amount.times(unit.size);

@@ -15,7 +15,7 @@ function readKanjiAmount(line: LineContext, start: number): Token | null {
   const numeralEnd = skipPattern(KANJI_NUMERAL, text, start);
   if (numeralEnd === start || NON_NUMERAL_WORDS.has(text.slice(start, numeralEnd))) return null;
   const token = readAmount(line, start);
-  if (!token || token.position !== 'operand') return null;
+  if (!token || token.syntaxRole !== 'operand') return null;
   const suffixEnd = numeralEnd + (matchSpelling(SUFFIXES, text, numeralEnd)?.text.length ?? 0);
   if (token.kind === 'count') return token.end === suffixEnd ? token : null;
   const endsWord =
@@ -59,12 +59,12 @@ function findJapaneseWordEnd(line: LineContext, start: number, lettersEnd: numbe
 }
 
 /** Reads the keyword, word or kanji amount that starts with the letter at `start`. */
-export function readWord(line: LineContext, start: number, touchesOperand: boolean): Token {
+export function readWord(line: LineContext, start: number, followsOperand: boolean): Token {
   const { text } = line;
   const amount = readKanjiAmount(line, start) ?? readCookingMeasure(line, start);
   if (amount) return amount;
 
-  const keyword = matchKeyword(text, start, touchesOperand);
+  const keyword = matchKeyword(text, start, followsOperand);
   const keywordEnd = start + (keyword?.text.length ?? 0);
   const isHyphenated =
     text[keywordEnd] === '-' &&

@@ -5,10 +5,10 @@ import type { Value } from '../values/value';
 import type { Unit } from '../vocabulary/units';
 
 /**
- * The position of each kind of token in the grammar. An operand is a value, an infix token stands
+ * The role of each kind of token in the grammar. An operand is a value, an infix token stands
  * between two, a prefix before one and a postfix after one. Text takes no part in arithmetic.
  */
-const POSITION_BY_KIND = {
+const SYNTAX_ROLE_BY_KIND = {
   /** A number, with any currency mark, unit or percent sign. */
   amount: 'operand',
   /** A number with a counter or another suffix. It is an operand only beside an operator. */
@@ -17,6 +17,7 @@ const POSITION_BY_KIND = {
   previous: 'operand',
   total: 'operand',
   subtotal: 'operand',
+  lastSubtotal: 'operand',
   grandTotal: 'operand',
   average: 'operand',
 
@@ -60,12 +61,20 @@ const POSITION_BY_KIND = {
   step: 'text',
 } as const;
 
-export type TokenKind = keyof typeof POSITION_BY_KIND;
-export type SumKind = 'total' | 'subtotal' | 'grandTotal' | 'average';
+export type TokenKind = keyof typeof SYNTAX_ROLE_BY_KIND;
+export type SumKind = 'total' | 'subtotal' | 'lastSubtotal' | 'grandTotal' | 'average';
+
+const SUM_KINDS = new Set<unknown>([
+  'total',
+  'subtotal',
+  'lastSubtotal',
+  'grandTotal',
+  'average',
+] satisfies SumKind[]);
 
 export type Token = Span & {
   kind: TokenKind;
-  position: (typeof POSITION_BY_KIND)[TokenKind];
+  syntaxRole: (typeof SYNTAX_ROLE_BY_KIND)[TokenKind];
   /** Normalized. */
   text: string;
   /** The value of an amount or count, a tax phrase's explicit rate, or a rounding phrase's step. */
@@ -90,17 +99,17 @@ export type LineContext = NormalizedLine & {
 
 export function createToken(kind: TokenKind, lineText: string, start: number, end: number): Token {
   const text = lineText.slice(start, end);
-  const position = POSITION_BY_KIND[kind];
-  return { kind, position, text, start, end, value: null, unit: null, errorCause: null };
+  const syntaxRole = SYNTAX_ROLE_BY_KIND[kind];
+  return { kind, syntaxRole, text, start, end, value: null, unit: null, errorCause: null };
 }
 
 export function setKind(token: Token, kind: TokenKind): void {
   token.kind = kind;
-  token.position = POSITION_BY_KIND[kind];
+  token.syntaxRole = SYNTAX_ROLE_BY_KIND[kind];
 }
 
 export function isSumKind(kind: TokenKind | undefined): kind is SumKind {
-  return kind === 'total' || kind === 'subtotal' || kind === 'grandTotal' || kind === 'average';
+  return SUM_KINDS.has(kind);
 }
 
 export function isAssignedName(line: LineContext, name: string): boolean {

@@ -14,7 +14,7 @@ import { readSimpleAmount } from './readSimpleAmount';
 import { readTimeRange } from './readTimeRange';
 import { readConversion, readRate } from './readUnitPhrase';
 import { readWord } from './readWord';
-import { createToken, type LineContext, type Token, type TokenKind } from './token';
+import { createToken, isAssignedName, type LineContext, type Token, type TokenKind } from './token';
 
 function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
   const end = skipPattern(pattern, text, start);
@@ -43,6 +43,13 @@ function readMultiWordName(line: LineContext, start: number, firstWordEnd: numbe
   return name;
 }
 
+/** The 2 of 単価2 is not an amount in a note that assigns 単価2 further down, or 単価1 anywhere. */
+function isNumberedName(line: LineContext, start: number, end: number): boolean {
+  if (!isDigit(line.text, end - 1)) return false;
+  const name = line.text.slice(start, end);
+  return isAssignedName(line, name) || isAssignedName(line, `${name.slice(0, -1)}1`);
+}
+
 function readAtLetter(
   line: LineContext,
   start: number,
@@ -54,8 +61,7 @@ function readAtLetter(
   if (longName) return longName;
   const bindingKind = line.getBindingKind(text.slice(start, nameEnd));
   if (bindingKind === 'variable') return createToken('name', text, start, nameEnd);
-  // The digits of a name that is assigned further down, such as 単価2, are not an amount.
-  if (bindingKind === 'forward' && isDigit(text, nameEnd - 1)) {
+  if (isNumberedName(line, start, nameEnd)) {
     return createToken('word', text, start, nameEnd);
   }
   return (
@@ -86,7 +92,7 @@ function readAtSymbol(line: LineContext, start: number, previous: Token | undefi
   const { text } = line;
   // A dot after a word or a dot is not a decimal point: "approx.5", "tea...5".
   const isPunctuation =
-    text[start] === '.' && previous?.end === start && previous.position === 'text';
+    text[start] === '.' && previous?.end === start && previous.syntaxRole === 'text';
   return (
     readLiteral(LITERAL_AT_SYMBOL, text, start) ??
     readUnitPhrase(line, start, previous) ??

@@ -25,7 +25,7 @@ export const PRICE_TRAILING_WORDS =
   ea, due, paid, cash, card, total, or, ish, max, approx, est, incl, including, monthly, weekly, yearly,
   today, yesterday, this, last, left, back, extra, tip`);
 
-/** A number after one of these is no rival to a marked amount: Room 204 deposit $50. */
+/** A number after one of these does not conflict with a marked amount: Room 204 deposit $50. */
 export const QUALIFIER_WORDS = createWordSet(
   `${PREPOSITION_LIST}, room, table, order, invoice, bus, iphone`,
 );
@@ -46,7 +46,7 @@ export const IDENTIFIER_WORDS =
   createWordSet(`id, p, pp, pin, call, dial, zip, ext, ref, po, apt, suite, auth,
   confirmation, conf, sku, 担当, 伝票`);
 export const IDENTIFIER_ENDINGS = splitWords(
-  '番号, 内線, 品番, 型番, 4桁, 末尾, コード, last 4, last four, number, ending in, ending, code',
+  '番号, 内線, 品番, 型番, 4桁, 末尾, last 4, last four, number, ending in, ending, code',
 );
 
 /** A long or hyphenated number after one of these is an identifier, as is any in a title. */
@@ -55,7 +55,7 @@ export const CODE_WORDS =
   routing, tracking, no, 普通, 当座, 口座`);
 
 /** A line with one of these holds contact details, so none of its integers is an amount. */
-export const CONTACT_WORDS = createWordSet('tel, fax, address, 住所, 電話番号');
+export const CONTACT_WORDS = createWordSet('tel, address, 住所, 電話番号');
 
 /** A number after one of these is an identifier unless it is round: Room 614, but Room 120. */
 export const ROOM_WORDS = createWordSet('room, rm');
@@ -82,8 +82,15 @@ export const UNCOUNTED_WORDS =
 /** Words that put a following "total" or "average" inside a sentence. */
 export const DETERMINERS = createWordSet('the, a, an, in, on, this, that');
 
+/** Words after "total" that leave no doubt that the line is a total. */
+export const SUM_QUALIFIERS =
+  createWordSet(`due, amount, cost, costs, price, paid, spent, owed, expenses,
+  income, hours, time, weight, for, so, before, after, with, incl`);
+
 /** Words that follow a division and not a date: 10/4 each. */
-export const QUOTIENT_WORDS = createWordSet('each, per, apiece, ずつ, くらい, ぐらい');
+export const QUOTIENT_WORDS = createWordSet(
+  'each, per, apiece, people, ways, 人, 名, 個, 回, ずつ, くらい, ぐらい',
+);
 
 const DATE_WORDS = createWordSet(
   '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, paid',

@@ -28,7 +28,7 @@ export const SYMBOLS = new Map<string, TokenKind>([
 
 const SUM_SPELLINGS: [SumKind, string][] = [
   ['grandTotal', '総合計, 総計, 累計, grand total'],
-  ['total', '合計, 合 計, 合計金額, 合計額, 合計時間, total'],
+  ['total', '合計, 合 計, 合計金額, 合計額, 合計時間, 計, total'],
   ['subtotal', '小計, 小 計, subtotal, sub total, sub-total'],
   ['average', '平均, average'],
 ];
@@ -36,12 +36,12 @@ const SUM_SPELLINGS: [SumKind, string][] = [
 /** A keyword outside its position in the grammar is an ordinary word; see select/. */
 export const KEYWORDS = createSpellingTable<TokenKind>([
   ...SUM_SPELLINGS,
-  ['total', '計'],
+
   ['previous', '前, prev'],
   ['plus', 'plus, プラス, たす, 足す'],
   ['minus', 'minus, less, マイナス, ひく, 引く'],
   ['times', 'x, times, multiplied by, かける, 掛ける'],
-  ['divide', 'divided by, わる, 割る'],
+  ['divide', 'per, divided by, わる, 割る'],
   ['at', 'at'],
   ['of', 'の, of, of the'],
   ['taxAdd', '税込, 税込み'],
@@ -50,8 +50,8 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['tax', '税, tax, sales tax'],
   ['reducedRate', '軽減, 軽減税, 軽減税率'],
   ['discount', '割引, 割引き, 値引, 値引き, discount'],
-  ['off', '引, 引き, 引くらい, オフ, off, off of, off the'],
-  ['markup', '増, 増し, 割増, 割増し, アップ'],
+  ['off', '引, 引き, 引くらい, オフ, 値下げ, off, off of, off the'],
+  ['markup', '増, 増し, 割増, 割増し, 値上げ, アップ'],
   ['half', '半額, 半分, half off, half price'],
   ['roundDown', '切り捨て, 切捨て, 切捨, round down, rounded down'],
   ['roundUp', '切り上げ, 切上げ, 切上, round up, rounded up'],
@@ -60,24 +60,21 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['function', 'sqrt, abs, round, floor, ceil, half of'],
   // Listed so that log(100) + 1 is an error, and not a label followed by 101.
   ['function', 'sin, cos, tan, log, ln, exp, pow, mod, max, min, sum, avg, cbrt, trunc'],
-  ['word', 'で, を, と, and, 端数, 小数点以下, 円未満'],
+  ['word', 'で, に, を, と, and, 端数, 小数点以下, 円未満'],
 ]);
 
-/** Labels that never name their line, since the word keeps its meaning as a sum. */
-export const SUM_WORDS = createWordSet(['計', ...SUM_SPELLINGS.map(([, list]) => list)].join(','));
+export const SUM_KIND_BY_WORD = new Map(
+  SUM_SPELLINGS.flatMap(([kind, list]) => splitWords(list).map((word) => [word, kind])),
+);
 
 /** Words that are a total only when they are alone on their line, unlike in "dim sum". */
 export const STANDALONE_TOTAL_WORDS = createWordSet('sum, totals, 総額');
 
-/** Endings that make a Japanese compound a sum: 食費合計. */
-export const SUM_ENDINGS = SUM_SPELLINGS.flatMap(([kind, list]) =>
-  splitWords(list)
-    .filter((ending) => !/[a-z]/.test(ending))
-    .map((ending) => ({ ending, kind })),
-);
+/** Endings that make a Japanese compound a sum: 食費合計. 計 is not one, because of 時計. */
+export const SUM_ENDINGS = [...SUM_KIND_BY_WORD.keys()].filter((word) => /^[^a-z]{2}/.test(word));
 
 /** Keywords that stay keywords before "= amount". Any other name there is assigned. */
-export const TYPED_TOTAL_NAME = /^(?:総?合計|合計金額|小?計)$|\b(?:sub)?total\b/;
+export const TYPED_TOTAL_NAME = /^(?:総?合計|合計金額|小?計)$|\b(?:sub)?total$/;
 
 export const CONVERSION_WORDS = createSpellingTable([
   ['arrow', 'to, →, ⇒, ->, =>'],

@@ -1,41 +1,64 @@
+// Labels that change what a line does. Each function takes the label's normalized words.
 import { createWordSet, splitWords } from './spellingTable';
 
-const DISCOUNT_WORDS =
-  splitWords(`値引, 割引, 値下, クーポン, ポイント, セール, 会員, 返金, 返品, 還元,
-  coupon, discount, promo, voucher, rebate, refund`);
-
-/** Labels that subtract their amount even without a sign: 割引 200円. */
+/** Whole labels that subtract their amount even without a sign: 割引 200円. */
 export const DEDUCTION_LABELS = createWordSet('割引, 割引き, 値引, 値引き, discount');
 
+/** Whole labels whose percentage is a tax on the section: Tax 8%. */
 export const TAX_LABELS = createWordSet('消費税, 消費税等, 税, 外税, tax, sales tax, vat');
 
-/** Words after "total" that leave no doubt that the line is a total. */
-export const SUM_QUALIFIERS =
-  createWordSet(`due, amount, cost, costs, price, paid, spent, owed, expenses,
-  income, hours, time, weight, for, so, before, after, with, incl`);
+/** Whole labels whose percentage is a share of the subtotal: Tip 18%. */
+export const SURCHARGE_LABELS = createWordSet(
+  'サービス料, 諸経費, チップ, tip, gratuity, service, service charge',
+);
 
-/** Beginnings of labels that restate a payment or a part of the total. */
-const RESTATEMENT_PREFIXES =
-  splitWords(`お預, おあずかり, 預り, 預かり, お釣, おつり, 釣銭, 釣り銭, つり銭,
-  内 消費税, 内税, 対象, うち, change due, cash tend, tendered, amount tendered, you saved`);
-const RESTATEMENT_WORDS = splitWords('対象額, 課税対象, 内消費税');
-const RESTATEMENT_EXCEPTIONS = splitWords('うちわ, うちの, うちで, 対象商品');
+/** Whole labels and names whose amount is a price per hour. */
+export const HOURLY_RATE_NAMES = createWordSet('時給, hourly, hourly rate, hourly wage');
 
-/** Labels that restate the total only directly below it, as on a receipt. */
+/** Word endings, since Japanese compounds end in them: 会員割引. */
+const DISCOUNT_ENDINGS =
+  splitWords(`値引, 値引き, 値引額, 割引, 割引き, 割引額, 値下, 値下げ, クーポン,
+  クーポン利用, クーポン使用, coupon, coupons, discount, promo, voucher, rebate`);
+const CREDIT_ENDINGS = splitWords('ポイント, ポイント利用, ポイント使用, 返金, 返品, refund');
+const SALE_ENDINGS = splitWords('セール, 会員, 全品, sale, member');
+
+/** First words of labels that restate a payment or a part of the total. */
+const RESTATEMENT_WORDS =
+  createWordSet(`お預り, お預かり, お預, お預り金, お預かり金, お預り金額, おあずかり,
+  預り, 預かり, お釣り, お釣, おつり, 釣銭, 釣り銭, つり銭, 内, 内税, 内税額, 対象`);
+/** Words that do so anywhere in a label. うち is a prefix unless hiragana continues it, as in うちわ. */
+const RESTATEMENT_PATTERN =
+  /^うち(?![ぁ-ゖ])|対象額|課税対象|内消費税|change due|cash tend|tendered|you saved/;
+
+/** A label made only of these restates the total directly above it. */
 const PAYMENT_WORDS =
-  splitWords(`現金, 現計, クレジット, カード, 電子マネー, お支払, 支払, ご請求, 請求,
-  paypay, suica, cash, change, card, contactless, apple pay, google pay, visa, mastercard, amex, debit, credit, paid, amount due, balance due`);
+  createWordSet(`現金, 現計, クレジット, クレジットカード, カード, 電子マネー, お支払, お支払い,
+  支払, 支払い, お支払金額, お支払い金額, ご請求額, ご請求金額, 請求額, クレジット支払, paypay, paypay支払, suica,
+  cash, change, card, contactless, visa, mastercard, amex, debit, credit, tend, paid,
+  amount, balance, due, by, with`);
 
-export function hasDiscountWord(label: string): boolean {
-  return DISCOUNT_WORDS.some((word) => label.includes(word));
+function hasEnding(label: string, endings: string[]): boolean {
+  return label.split(/[ :()]/).some((word) => endings.some((ending) => word.endsWith(ending)));
 }
 
-export function hasPaymentWord(label: string): boolean {
-  return PAYMENT_WORDS.some((word) => label.startsWith(word));
+export function isDiscountLabel(label: string): boolean {
+  return hasEnding(label, DISCOUNT_ENDINGS);
+}
+
+/** Whether a dash after the label is a minus and not a separator. */
+export function isNegativeLabel(label: string): boolean {
+  return isDiscountLabel(label) || hasEnding(label, CREDIT_ENDINGS);
+}
+
+/** Whether "10% off" after the label applies to the section and not to one item. */
+export function isSaleLabel(label: string): boolean {
+  return label === '' || hasEnding(label, SALE_ENDINGS);
+}
+
+export function isPaymentLabel(label: string): boolean {
+  return label.split(' ').every((word) => PAYMENT_WORDS.has(word));
 }
 
 export function isRestatementLabel(label: string): boolean {
-  const startsLabel = (prefix: string): boolean => label.startsWith(prefix);
-  if (RESTATEMENT_WORDS.some((word) => label.includes(word))) return true;
-  return RESTATEMENT_PREFIXES.some(startsLabel) && !RESTATEMENT_EXCEPTIONS.some(startsLabel);
+  return RESTATEMENT_WORDS.has(label.split(' ')[0]) || RESTATEMENT_PATTERN.test(label);
 }

@@ -33,7 +33,7 @@ export const SUFFIXES = createSpellingTable<Suffix>([
   ...UNIT_SPELLINGS.map(([unit, list]): [Suffix, string] => [{ kind: 'unit', unit }, list]),
   [{ kind: 'priceNoun', currency: '¥' }, PRICE_NOUNS],
   [{ kind: 'percent' }, '%, パーセント, percent'],
-  [{ kind: 'tenths' }, '割'],
+  [{ kind: 'tenths' }, '割, 掛け'],
   [{ kind: 'cents' }, '¢, cent, cents'],
   [{ kind: 'counter' }, `${JAPANESE_COUNTERS}, ${ENGLISH_COUNTERS}, ${OTHER_COUNTERS}`],
 ]);
@@ -45,12 +45,6 @@ export const SUFFIX_BY_SPELLING = new Map(
 /** Words after a slash that name a rate's denominator and are not units: /月, /night. */
 export const RATE_WORDS = createSpellingTable([
   [null, `${JAPANESE_COUNTERS}, ${ENGLISH_COUNTERS}, ea, each, session, visit, trip, ドル, ユーロ`],
-]);
-
-/** Calendar periods, whose length varies, so that no other period converts to them. */
-export const CALENDAR_PERIODS = createSpellingTable([
-  ['month', '月, ヶ月, ヵ月, か月, カ月, ケ月, month, months, mo'],
-  ['year', '年, year, years, yr, yrs'],
 ]);
 
 /** Words that may touch an amount without changing it: 500くらい. */

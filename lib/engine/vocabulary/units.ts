@@ -2,7 +2,7 @@ import { type Decimal, ExactDecimal } from '../values/decimal';
 
 import { createSpellingTable } from './spellingTable';
 
-type Dimension = 'length' | 'weight' | 'time' | 'volume' | 'area';
+type Dimension = 'length' | 'weight' | 'time' | 'volume' | 'area' | 'calendar';
 
 export type Unit = { symbol: string; dimension: Dimension; size: Decimal };
 
@@ -67,6 +67,20 @@ export const TARGET_UNITS = createSpellingTable([
   [UNIT_BY_SYMBOL.week, '週'],
 ]);
 
+/** Counters that are periods. A month has no fixed length, so it converts only to years. */
+export const PERIOD_COUNTERS = createSpellingTable<Unit>([
+  [UNIT_BY_SYMBOL.day, '日'],
+  [UNIT_BY_SYMBOL.week, '週'],
+  [
+    { symbol: 'month', dimension: 'calendar', size: new ExactDecimal(1) },
+    '月, ヶ月, ヵ月, か月, カ月, ケ月, month, months, mo',
+  ],
+  [
+    { symbol: 'year', dimension: 'calendar', size: new ExactDecimal(12) },
+    '年, year, years, yr, yrs',
+  ],
+]);
+
 /** Japanese cooking measures. They may precede their number, and their amounts show in ml. */
 export const COOKING_MEASURES = new Set(['小さじ', '大さじ', 'カップ']);
 
@@ -78,5 +92,7 @@ export const SUBUNIT_BY_SYMBOL: Record<string, string | undefined> = {
   min: 's',
   ft: 'in',
   lb: 'oz',
+  km: 'm',
   m: 'cm',
+  kg: 'g',
 };

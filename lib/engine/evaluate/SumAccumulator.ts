@@ -4,26 +4,28 @@ import type { Value } from '../values/value';
 import type { Unit } from '../vocabulary/units';
 
 import { createSegment, type Segment } from './segment';
-import { mergeTallies, type Tally } from './tally';
+import { mergeGroups, type SumGroups } from './sumGroups';
 
 /** The results of the lines evaluated so far. Values are summed only when a line reads a sum. */
-export class Ledger {
+export class SumAccumulator {
   /** The nearest result above. Null when there is none or that line failed. */
   previousValue: Value | null = null;
   firstUnit: Unit | null = null;
   valueCount = 0;
   errorCount = 0;
   isBelowTotal = false;
+  /** Whether the last positive item has a dash between its label and its amount. */
+  hasDashedLabels = false;
 
   /** The segment that ends at the current line: on entry that of the previous evaluation, if any. */
   segment: Segment | null = null;
 
   private unsummedValues: Value[] = [];
-  private noteTally: Tally = [];
-  private sectionTally: Tally = [];
-  private lastSectionTally: Tally = [];
-  private subtotalTally: Tally = [];
-  private lastSubtotalTally: Tally = [];
+  private noteGroups: SumGroups = [];
+  private sectionGroups: SumGroups = [];
+  private lastSectionGroups: SumGroups = [];
+  private subtotalGroups: SumGroups = [];
+  private lastSubtotalGroups: SumGroups = [];
 
   recordResult(kind: LineKind, value: Value | null): void {
     if (kind === 'none') return;
@@ -36,46 +38,53 @@ export class Ledger {
     this.isBelowTotal = false;
   }
 
-  getTally(range: SumRange): Tally {
+  get hasValues(): boolean {
+    return this.valueCount > 0;
+  }
+
+  /** An operand whose own range is empty falls back to the nearest earlier one. */
+  getGroups(range: SumRange): SumGroups {
     this.sumValues();
-    const findNonEmpty = (...tallies: Tally[]): Tally =>
-      tallies.find((tally) => tally.length > 0) ?? [];
+    const findNonEmpty = (...candidates: SumGroups[]): SumGroups =>
+      candidates.find((sumGroups) => sumGroups.length > 0) ?? [];
     switch (range) {
       case 'grandTotal':
-        return this.noteTally;
+        return this.noteGroups;
       case 'openSection':
-        return this.sectionTally;
+        return this.sectionGroups;
       case 'openSubtotal':
-        return this.subtotalTally;
+        return this.subtotalGroups;
       case 'subtotal':
-        return findNonEmpty(this.lastSubtotalTally, this.subtotalTally, this.lastSectionTally);
+        return findNonEmpty(this.subtotalGroups, this.lastSubtotalGroups, this.lastSectionGroups);
+      case 'lastSubtotal':
+        return findNonEmpty(this.lastSubtotalGroups, this.subtotalGroups, this.lastSectionGroups);
       case 'total':
       case 'average':
-        return findNonEmpty(this.sectionTally, this.lastSectionTally);
+        return findNonEmpty(this.sectionGroups, this.lastSectionGroups);
     }
   }
 
   closeRange(range: 'section' | 'subtotal'): void {
     this.sumValues();
     if (range === 'subtotal') {
-      this.lastSubtotalTally = this.subtotalTally;
+      this.lastSubtotalGroups = this.subtotalGroups;
     } else {
-      this.lastSectionTally = this.getTally('total');
-      this.sectionTally = [];
+      this.lastSectionGroups = this.getGroups('total');
+      this.sectionGroups = [];
       this.isBelowTotal = true;
     }
-    this.subtotalTally = [];
+    this.subtotalGroups = [];
   }
 
   private sumValues(): void {
     if (this.unsummedValues.length === 0) return;
     // The first values of a section end the scope of the previous section's subtotal.
-    if (this.sectionTally.length === 0) this.lastSubtotalTally = [];
+    if (this.sectionGroups.length === 0) this.lastSubtotalGroups = [];
     this.segment = createSegment(this.unsummedValues, this.segment);
     this.unsummedValues = [];
-    const { tally } = this.segment;
-    this.noteTally = mergeTallies(this.noteTally, tally);
-    this.sectionTally = mergeTallies(this.sectionTally, tally);
-    this.subtotalTally = mergeTallies(this.subtotalTally, tally);
+    const { sumGroups } = this.segment;
+    this.noteGroups = mergeGroups(this.noteGroups, sumGroups);
+    this.sectionGroups = mergeGroups(this.sectionGroups, sumGroups);
+    this.subtotalGroups = mergeGroups(this.subtotalGroups, sumGroups);
   }
 }

@@ -51,6 +51,31 @@ describe('total lines', () => {
     ]);
   });
 
+  it('reads a label that ends in a letter or a digit', () => {
+    expect(getResultTexts(['10', 'Plan A total', '20', 'プラン1 合計'])).toEqual([
+      '10',
+      '10',
+      '20',
+      '20',
+    ]);
+  });
+
+  it('still sums after the keyword is assigned', () => {
+    expect(getLastResultText(['100', '合計 = 60 + 40', '50', '合計'])).toBe('50');
+  });
+
+  it('shows the sum for a differing total in a dashed list', () => {
+    expect(getLastResultText(['Tea - $3', 'Total - $4'])).toBe('3');
+  });
+
+  it('leaves a percentage out of a sum of amounts', () => {
+    expect(getLastResultText(['1000', '金利 2%', '合計'])).toBe('1,000');
+  });
+
+  it('counts an item that only starts like a payment word', () => {
+    expect(getLastResultText(['10', 'total', 'Cashews 4', '預かり保育 30', 'total'])).toBe('34');
+  });
+
   it('refuses different units', () => {
     expect(getLastResultText(['300 g', '2 kg', '合計'])).toBe('?unitMismatch');
   });
@@ -87,6 +112,14 @@ describe('other sums', () => {
     ]);
   });
 
+  it('takes the lines since the last subtotal for 小計 with a phrase', () => {
+    expect(getLastResultText(['300', '小計', '900', '小計 税込'])).toBe('990');
+  });
+
+  it('takes the subtotal line for 小計 in an assignment', () => {
+    expect(getLastResultText(['300', '小計', '送料 50', '請求 = 小計 + 送料'])).toBe('350');
+  });
+
   it('averages the open section', () => {
     expect(getLastResultText(['10', '20', '平均'])).toBe('15');
   });
@@ -111,6 +144,15 @@ describe('receipts', () => {
 
   it('applies a typed tax rate to the section', () => {
     expect(getLastResultText(['$30', 'Tax 8.25%'])).toBe('2.47');
+  });
+
+  it('applies a tip to the subtotal', () => {
+    expect(getResultTexts(['$80', 'Subtotal', 'Tax (5%)', 'Tip 18%'])).toEqual([
+      '80',
+      '80',
+      '4',
+      '14.4',
+    ]);
   });
 
   it('reads a lone tax word above all amounts as a heading', () => {

@@ -1,0 +1,81 @@
+import { LineError } from '../errors';
+import type { Token } from '../tokenize/token';
+import { convertAmount } from '../values/arithmetic';
+import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+import { HOURLY_RATE_NAMES } from '../vocabulary/labels';
+import { matchSpelling } from '../vocabulary/spellingTable';
+import { PERIOD_COUNTERS, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
+
+import { endsInCents, getNeighbors, isMoney, isPrice } from './tokenQueries';
+
+const NUMBER_OR_RATE_MARK = /^(?:[\d./ ]|per |an? )+/;
+
+/** A smaller factor may count the periods instead: 20 × 8h is 160 h. */
+const MIN_PRICE_BY_UNIT: Record<string, number | undefined> = { h: 100, day: 10, week: 10 };
+
+function getPeriod(token: Token): Unit | undefined {
+  const unit = token.unit ?? token.value?.unit;
+  if (unit) return unit.dimension === 'time' ? unit : undefined;
+  if (token.kind !== 'count' && token.kind !== 'per') return undefined;
+  return matchSpelling(PERIOD_COUNTERS, token.text.replace(NUMBER_OR_RATE_MARK, ''), 0)?.meaning;
+}
+
+/** In "Rent 148 × 13 weeks" the number is money without its mark, and 時給 makes it a rate per hour. */
+function markLabelledPrice(tokens: Token[], index: number): void {
+  const { previous: label, token: price, afterNext: duration } = getNeighbors(tokens, index);
+  if (label?.syntaxRole !== 'text' || !isPrice(price) || !price.value) return;
+  const minPrice = MIN_PRICE_BY_UNIT[duration?.value?.unit?.symbol ?? ''];
+  const isHourly = HOURLY_RATE_NAMES.has(label.text);
+  if (isHourly && duration?.value?.unit === UNIT_BY_SYMBOL.min) {
+    price.value.rateUnit = UNIT_BY_SYMBOL.h;
+  }
+  if (
+    isHourly ||
+    (minPrice !== undefined && (price.value.amount.gte(minPrice) || endsInCents(price)))
+  ) {
+    price.value.currency ??= UNSPECIFIED_CURRENCY;
+  }
+}
+
+/** Converts the 2 years of "$50/month × 2 years", since skipping its counter would give 100. */
+function convertDuration(rate: Token, period: Unit, duration: Token): void {
+  const unit = getPeriod(duration);
+  if (!unit || !duration.value) return;
+  if (unit.dimension !== period.dimension) throw new LineError('periodMismatch', [rate, duration]);
+  if (!duration.value.unit) {
+    duration.value.amount = convertAmount({ ...duration.value, unit }, period);
+  }
+}
+
+function markDurations(tokens: Token[], rate: Token, period: Unit): void {
+  const factors = tokens.filter((token, index) => {
+    const { previous, next } = getNeighbors(tokens, index);
+    return (
+      token.syntaxRole === 'operand' &&
+      next !== rate &&
+      !isMoney(token) &&
+      (previous?.kind === 'times' || next?.kind === 'times')
+    );
+  });
+  const durations = factors.filter((token) => token.kind !== 'count' || getPeriod(token));
+  if (durations.length === 1) {
+    convertDuration(rate, period, durations[0]);
+    return;
+  }
+  // In "$15/h × 40 × 2 weeks" the 40 is the hours, and the weeks only repeat them.
+  for (const { value } of durations) {
+    if (value?.unit?.dimension === period.dimension && value.unit.size.greaterThan(period.size)) {
+      value.unit = null;
+    }
+  }
+}
+
+/** Relates a price per period to the durations that multiply it. */
+export function markRates(tokens: Token[]): void {
+  const timesIndex = tokens.findIndex((token) => token.kind === 'times');
+  if (timesIndex < 1 || tokens.some((token) => token.kind === 'conversion')) return;
+  markLabelledPrice(tokens, timesIndex - 1);
+  const rates = tokens.filter((token) => token.kind === 'per');
+  const period = rates.length === 1 ? getPeriod(rates[0]) : undefined;
+  if (period) markDurations(tokens, rates[0], period);
+}
