@@ -4,7 +4,6 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { AppearanceProvider } from '@/components/root/AppearanceProvider';
 import { LanguageProvider } from '@/components/root/LanguageProvider';
@@ -30,9 +29,13 @@ export function AppRoot({ services, children }: Props): ReactElement | null {
   const [stores] = useState(() => createStores(services.storage));
   const [toastStore] = useState(createToastStore);
   // The splash screen stays until the settings load, so the first frame has their theme and language.
-  const isReady = useStore(stores.settings, (state) => state.status !== 'loading');
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
+    void stores.settings
+      .getState()
+      .loadSettings()
+      .then(() => setIsReady(true));
     void loadStores(stores);
   }, [stores]);
 

@@ -8,5 +8,5 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };

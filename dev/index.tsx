@@ -9,6 +9,7 @@ import { AppRoot } from '@/AppRoot';
 import type { Services } from '@/context/ServicesContext';
 import { deviceSharingService } from '@/lib/sharing/deviceSharingService';
 
+import { disableNativeAnimationDriver } from './browserAnimations';
 import { emulateFontScale } from './browserFontScale';
 import { BrowserNoteTextInput } from './BrowserNoteTextInput';
 import { preserveCoveredScreenLayout } from './browserScreenLayout';
@@ -44,7 +45,10 @@ const servicesLoaded = restoreOutcomes(ads, billing).then(() =>
 
 const fontScale = launchParameters.get('fontScale');
 if (fontScale) emulateFontScale(Number(fontScale));
-if (isBrowser) preserveCoveredScreenLayout();
+if (isBrowser) {
+  preserveCoveredScreenLayout();
+  disableNativeAnimationDriver();
+}
 
 function DevApp(): ReactElement {
   use(fontsLoaded);

@@ -5,8 +5,9 @@ import { ja } from './ja';
 /** Japanese has no singular, so `_one` keys are left out. */
 function listKeys(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, message]) => {
-    if (typeof message === 'object' && !Array.isArray(message))
+    if (typeof message === 'object' && !Array.isArray(message)) {
       return listKeys(message, `${prefix}${key}.`);
+    }
     return key.endsWith('_one') ? [] : [prefix + key];
   });
 }

@@ -38,8 +38,9 @@ export function formatBreakdownText(
   if (split) {
     const { headCount, amountEach, surplus, decimals } = split;
     lines.push('', formatEntry(t('breakdown.eachOf', { headCount }), amountEach, decimals));
-    if (Number(surplus.value) > 0)
+    if (Number(surplus.value) > 0) {
       lines.push(formatEntry(t('breakdown.surplus'), surplus, decimals));
+    }
   }
   return lines.join('\n').trim();
 }

@@ -39,7 +39,7 @@ export function watchNoteTotals(
       .sort(compareListOrder);
   }
 
-  /** Resolves to null when the note is edited during the evaluation. */
+  /** Resolves to null when the note is edited or gets its total during the evaluation. */
   async function computeTotal(
     { id, body }: Note,
     settings: CalculationSettings,
@@ -48,7 +48,8 @@ export function watchNoteTotals(
     const result = await evaluateInSlices(body, settings, {
       signal: controller.signal,
       onProgress() {
-        if (noteStore.getState().notes.get(id)?.body !== body) controller.abort();
+        const note = noteStore.getState().notes.get(id);
+        if (note?.body !== body || note.totalSettingsKey === getCurrentKey()) controller.abort();
       },
     });
     return result && { id, body, total: result.total };

@@ -1,5 +1,5 @@
 import { LineError, requireLineError } from '../errors';
-import type { Chain, Expression } from '../parse/expression';
+import { type Chain, createChain, type Expression } from '../parse/expression';
 import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
@@ -37,7 +37,7 @@ function computeChain({ first, steps }: Chain, scope: Scope): Value {
       // An operation has no offsets, so its error gets the spans of its two sides here.
       const { spans } = requireLineError(error);
       if (spans.length === 0) {
-        spans.push({ start: first.start, end: (steps[index - 1] ?? first).end }, step);
+        spans.push(createChain(first, steps.slice(0, index)), step);
       }
       throw error;
     }
