@@ -11,7 +11,8 @@ const NOTE = [
   'Oat milk - ¥429 (sale)',
   '小麦粉 500グラム 20パーセント引き 240円',
   '3/6 19:00 (800+400)*2',
-  'Total',
+  'Due Jan 9',
+  'Grand total',
 ].join('\n');
 
 const EXPECTED_VALUES = [
@@ -25,6 +26,7 @@ const EXPECTED_VALUES = [
   '429',
   '240',
   '2400',
+  null,
   '5965',
 ];
 

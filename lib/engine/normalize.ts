@@ -2,7 +2,7 @@ import type { Span } from './types';
 
 export type NormalizedLine = {
   source: string;
-  /** Lower case, with one spelling for each digit, operator, space and kana. */
+  /** Lower case, with single spaces and one spelling for each digit, operator and kana. */
   text: string;
   /** The source offset of each offset in `text`, its end included. Null when they are equal. */
   offsets: number[] | null;
@@ -32,14 +32,16 @@ const REPLACEMENTS = new Map(
 
 function normalizeCharacter(character: string, previousCharacter: string): string {
   if (INVISIBLE.test(character)) return '';
-  if (character.trim() === '') return ' ';
+  if (character.trim() === '') return previousCharacter === ' ' ? '' : ' ';
   const folded = WIDTH_VARIANT.test(character) ? character.normalize('NFKC') : character;
   if (folded === 'ー' && !KANA.test(previousCharacter)) return '-';
   return REPLACEMENTS.get(folded) ?? folded.toLowerCase();
 }
 
 export function normalizeLine(source: string): NormalizedLine {
-  if (CANONICAL_LINE.test(source)) return { source, text: source.toLowerCase(), offsets: null };
+  if (CANONICAL_LINE.test(source) && !source.includes('  ')) {
+    return { source, text: source.toLowerCase(), offsets: null };
+  }
 
   const characters: string[] = [];
   const offsets: number[] = [];
