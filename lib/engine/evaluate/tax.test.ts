@@ -56,6 +56,10 @@ describe('tax phrases', () => {
     expect(getResultText(line)).toBe('1,080');
   });
 
+  it('refuses a repeated phrase', () => {
+    expect(getResultText('150 税込 税込')).toBe('?syntax');
+  });
+
   it('stops at an opening parenthesis', () => {
     expect(getResultText('100 + (200 税込)')).toBe('320');
   });

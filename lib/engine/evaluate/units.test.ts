@@ -109,8 +109,19 @@ describe('money', () => {
     expect(getResultText('1,100円 × 6.5h')).toBe('7,150');
   });
 
-  it('reads a labelled price times a duration as money', () => {
-    expect(getResultText('Rent 148 × 13 weeks')).toBe('1,924');
+  it.each([
+    ['Rent 148 × 13 weeks', '1,924'],
+    ['バイト 8h × 1200', '9,600'],
+    ['Beef 2 lb x 4.99', '9.98'],
+  ])('reads a labelled price times a quantity as money: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['Flour 200 g × 1.25', '250 g'],
+    ['Tile 20 m² × 1.15', '23 m²'],
+  ])('keeps the unit for a scale factor: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
   });
 
   it.each([

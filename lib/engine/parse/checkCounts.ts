@@ -1,5 +1,5 @@
 import { LineError } from '../errors';
-import { isMoney, isQuantity, type Neighbor } from '../select/tokenQueries';
+import { getNeighbors, isMoney, isQuantity, type Neighbor } from '../select/tokenQueries';
 
 import type { MarkedLine } from './statement';
 
@@ -23,6 +23,15 @@ export function checkCounts({ tokens, run }: MarkedLine): void {
       isTermBoundary(run[index + 1]),
   );
   if (countTerm) throw new LineError('countInSum', [countTerm]);
+
+  // "3 limes $1.25 each" and "@500 6個" state a unit price, so that price is not the line's amount.
+  const [price] = run;
+  const { previous, next } = getNeighbors(tokens, tokens.indexOf(price));
+  const isUnitPrice = run.length === 1 && (previous?.text === '@' || next?.text === 'each');
+  const count =
+    isUnitPrice &&
+    tokens.find((token) => token.kind === 'literal' && token.value?.amount.greaterThan(1));
+  if (count) throw new LineError('missingOperator', [count, price]);
 
   // 100gあたり198円 × 350g is not 69,300.
   const basis = run.some(isQuantity) && tokens.find((token) => PRICE_BASIS.test(token.text));

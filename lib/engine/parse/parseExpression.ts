@@ -124,6 +124,8 @@ function parsePhrase(cursor: TokenCursor, token: Token): Step | null {
   }
   if (isTaxPhrase(token)) {
     const second = cursor.peekToken(1);
+    // A repeated phrase is a typing error, and would add the tax twice.
+    if (second?.kind === token.kind) throw new LineError('unexpectedToken', [second]);
     const isPair =
       isTaxPhrase(second) && (token.kind === 'reducedRate') !== (second?.kind === 'reducedRate');
     return createTaxStep(isPair ? [cursor.takeToken(), cursor.takeToken()] : [cursor.takeToken()]);

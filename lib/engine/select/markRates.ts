@@ -6,9 +6,10 @@ import { HOURLY_RATE_NAMES } from '../vocabulary/labels';
 import { matchSpelling } from '../vocabulary/spellingTable';
 import { PERIOD_COUNTERS, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
-import { endsInCents, getNeighbors, isMoney, isPrice } from './tokenQueries';
+import { endsInCents, getNeighbors, isMoney, isPrice, isQuantity } from './tokenQueries';
 
 const NUMBER_OR_RATE_MARK = /^(?:[\d./ ]|per |an? )+/;
+const SCALE_FACTOR = /\.(?:25|33|50|66|67|75)$|^[01]\.\d[^9]$/;
 
 /** A smaller factor may count the periods instead: 20 × 8h is 160 h. */
 const MIN_PRICE_BY_UNIT: Record<string, number | undefined> = { h: 100, day: 10, week: 10 };
@@ -20,19 +21,27 @@ function getPeriod(token: Token): Unit | undefined {
   return matchSpelling(PERIOD_COUNTERS, token.text.replace(NUMBER_OR_RATE_MARK, ''), 0)?.meaning;
 }
 
-/** In "Rent 148 × 13 weeks" the number is money without its mark, and 時給 makes it a rate per hour. */
-function markLabelledPrice(tokens: Token[], index: number): void {
-  const { previous: label, token: price, afterNext: duration } = getNeighbors(tokens, index);
-  if (label?.syntaxRole !== 'text' || !isPrice(price) || !price.value) return;
-  const minPrice = MIN_PRICE_BY_UNIT[duration?.value?.unit?.symbol ?? ''];
+/** "Rent 148 × 13 weeks" and "Beef 1.5 lb × 4.99" have a price. "Flour 200 g × 1.25" has a scale factor. */
+function isUnitPrice(number: Token, unit: Unit, isFirstFactor: boolean): boolean {
+  const minPrice = MIN_PRICE_BY_UNIT[unit.symbol];
+  if (endsInCents(number)) return minPrice !== undefined || !SCALE_FACTOR.test(number.text);
+  return (
+    minPrice !== undefined &&
+    (isFirstFactor || unit.symbol === 'h') &&
+    Boolean(number.value?.amount.gte(minPrice))
+  );
+}
+
+/** After a label, a price times a quantity is money even without its mark. 時給 makes it a rate per hour. */
+function markLabelledPrice(tokens: Token[], timesIndex: number): void {
+  const label = tokens[timesIndex - 2];
+  const factors = [tokens[timesIndex - 1], tokens[timesIndex + 1]];
+  const price = factors.find(isPrice);
+  const unit = factors.find(isQuantity)?.value?.unit;
+  if (label?.syntaxRole !== 'text' || !price?.value || !unit) return;
   const isHourly = HOURLY_RATE_NAMES.has(label.text);
-  if (isHourly && duration?.value?.unit === UNIT_BY_SYMBOL.min) {
-    price.value.rateUnit = UNIT_BY_SYMBOL.h;
-  }
-  if (
-    isHourly ||
-    (minPrice !== undefined && (price.value.amount.gte(minPrice) || endsInCents(price)))
-  ) {
+  if (isHourly && unit === UNIT_BY_SYMBOL.min) price.value.rateUnit = UNIT_BY_SYMBOL.h;
+  if (isHourly || isUnitPrice(price, unit, price === factors[0])) {
     price.value.currency ??= UNSPECIFIED_CURRENCY;
   }
 }

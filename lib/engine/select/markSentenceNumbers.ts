@@ -2,6 +2,7 @@ import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   COUNT_LEADING_WORDS,
+  OVEN_WORDS,
   PRICE_LEADING_WORDS,
   PRICE_TRAILING_WORDS,
 } from '../vocabulary/contextWords';
@@ -20,6 +21,9 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   const previousText = tokens[index - 1]?.text;
   const isSmall = Number(tokens[index].text) <= MAX_SMALL_NUMBER;
   if (isSmall && COUNT_LEADING_WORDS.has(previousText)) return true;
+  if (['at', 'to'].includes(previousText) && wordsBefore.some(({ text }) => OVEN_WORDS.has(text))) {
+    return true;
+  }
   // A line of several fields is a header: "Server: Kim  Guests: 3".
   if (isSmall && tokens.filter((token) => token.text === ':').length > 1) return true;
   if (wordsAfter.length === 0) return false;

@@ -93,6 +93,7 @@ describe('text that holds digits', () => {
 
   it.each([
     'table for 5',
+    'Preheat to 350',
     'Flat 3 bills in May',
     'Dinner w/ the 5 of us',
     'won 7-4 today',
@@ -128,6 +129,13 @@ describe('text that holds digits', () => {
   it('refuses to add a count to money', () => {
     expect(getResultText('ランチ 900円 + ドリンク1杯')).toBe('?syntax');
   });
+
+  it.each(['3 limes $1.25 each', 'お土産 @500 6個'])(
+    'refuses a unit price whose count has no operator: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('?syntax');
+    },
+  );
 
   it.each([
     ['卵 240 + パン 150', '390'],

@@ -65,6 +65,9 @@ export const APPROXIMATION_WORDS = createWordSet('about, around, approx, roughly
 
 export const ADDRESS_WORD = /[市区町村郡]/;
 
+/** On a line with one of these, the number after "at" or "to" is a temperature. */
+export const OVEN_WORDS = createWordSet('bake, oven, preheat, roast, cook, fry, grill');
+
 /** A time range after one of these is a schedule, not a duration to add. */
 export const OPENING_HOURS_WORDS = createWordSet(
   'open, opens, closed, 営業, 営業時間, 受付時間, 開館',
