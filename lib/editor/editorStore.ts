@@ -27,7 +27,7 @@ export function createEditorStore(body: string, settings: CalculationSettings): 
   return createStore<EditorState>()((set, get) => {
     function commitEdit(input: InputState, kind: EditKind = 'atomic'): void {
       const state = get();
-      if (input.text === state.text) return;
+      if (input.text === state.text) return state.setSelection(input.selection);
       const replacesSelection = state.selection.start < state.selection.end;
       const step = buildStep(state, { ...input, kind: replacesSelection ? 'atomic' : kind });
       set({ ...applyStep(state, step), ...recordStep(state, step), revision: state.revision + 1 });
@@ -48,6 +48,7 @@ export function createEditorStore(body: string, settings: CalculationSettings): 
       isEditing: body === '',
 
       changeText(text) {
+        if (text === get().text) return;
         const change = inferChange(get(), splitLines(text).join('\n'));
         commitEdit(change, change.kind);
       },
@@ -70,6 +71,8 @@ export function createEditorStore(body: string, settings: CalculationSettings): 
       replaceLine(lineIndex, text) {
         const start = getOffset(lineIndex, 0);
         const end = start + get().lines[lineIndex].text.length;
+        // Undo returns to the caret from before the edit, which must be on the replaced line.
+        get().setSelection(createCaret(end));
         commitEdit(replaceSpan(get().text, { start, end }, text));
       },
 

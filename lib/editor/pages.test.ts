@@ -58,6 +58,15 @@ it('returns to the page that an undo changes', () => {
   expect(editor.getState().page).toEqual({ start: 500, end: 1000 });
 });
 
+it('returns to the page of an undone line replacement that was far from the caret', () => {
+  const editor = createEditor(buildNumberedLines(1800));
+  typeCharacters(editor, '\n'.repeat(100));
+  editor.getState().replaceLine(10, 'tea 5');
+  editor.getState().showPage('last');
+  editor.getState().undoEdit();
+  expect(editor.getState().page).toEqual({ start: 0, end: 500 });
+});
+
 it('never changes a line outside the page, after any navigation, undo or redo', () => {
   const command = fc.constantFrom('first', 'previous', 'next', 'last', 'undoEdit', 'redoEdit');
   const steps = fc.array(fc.tuple(fc.array(command), fc.nat(4000), fc.nat(700)), { maxLength: 6 });
