@@ -68,6 +68,23 @@ describe('CSV', () => {
     expect(await getFirstCsvRow('5 km to mi')).toEqual(['1', '', '5 km to mi', '3.10686', 'mi']);
   });
 
+  it.each([
+    ['ランチ 900円 カード払い', 'ランチ カード払い', '900円'],
+    ['lunch 1200 (with tip)', 'lunch (with tip)', '1200'],
+    ['198円 牛乳 // 特売', '牛乳 // 特売', '198円'],
+    ['1月8日 198円 牛乳', '牛乳 1月8日', '198円'],
+    ['食費合計 // 1/8', '食費合計 // 1/8', '食費合計'],
+  ])('adds the remark of "%s" to its label', async (line, label, expression) => {
+    expect((await getFirstCsvRow(line)).slice(1, 3)).toEqual([label, expression]);
+  });
+
+  it.each(['rent = 500', '1. rent: 500', 'rent 250 × 2 = 500'])(
+    'gives "%s" the label "rent"',
+    async (line) => {
+      expect((await getFirstCsvRow(line))[1]).toBe('rent');
+    },
+  );
+
   it('shows an error as on screen', async () => {
     expect(await getFirstCsvRow('1 ÷ 0')).toEqual(['1', '', '1 ÷ 0', '?', '']);
   });

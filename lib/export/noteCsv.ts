@@ -16,16 +16,30 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Japanese Excel also starts a formula at the full-width forms. */
 const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 
+/** A word or a comment, as opposed to a list marker, a separator or a typed answer. */
+const REMARK_PATTERN = /\p{L}|\/\/|※/u;
+
 // Papa Parse's own escaping applies to every column, and would turn a negative result into text.
 function escapeFormula(text: string): string {
   return FORMULA_PREFIX.test(text) ? `'${text}` : text;
+}
+
+/** Returns the line's label, followed by the remarks that neither it nor the expression holds. */
+function getLabelField({ kind, text, label, expression }: LineResult): string {
+  if (kind === 'none') return text;
+  // The longer field is removed first, because it can contain the other.
+  const [longerField, shorterField] =
+    label.length > expression.length ? [label, expression] : [expression, label];
+  const otherParts = text.replace(longerField, '\n').replace(shorterField, '\n').split('\n');
+  const remarks = otherParts.filter((part) => REMARK_PATTERN.test(part)).map((part) => part.trim());
+  return [label, ...remarks].join(' ').trim();
 }
 
 function buildRow(line: LineResult, lineNumber: number, settings: CalculationSettings): string[] {
   const { value, unit } = line;
   return [
     String(lineNumber),
-    escapeFormula(line.kind === 'none' ? line.text : line.label),
+    escapeFormula(getLabelField(line)),
     escapeFormula(line.expression),
     value === null
       ? formatLineResult(line, settings)
