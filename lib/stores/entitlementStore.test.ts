@@ -13,6 +13,10 @@ async function launchStore(fakeState = {}, storage = createFakeStorage()) {
   return { billing, storage, getState };
 }
 
+function respondNotOwnedLate() {
+  return new Promise((resolve) => setTimeout(() => resolve({ status: 'notOwned' }), 5_000));
+}
+
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') }));
 
 it('caches the record of a verified purchase', async () => {
@@ -55,12 +59,33 @@ it.each(['pending', 'cancelled', 'refused'])('keeps ads after a %s payment', asy
 
 it('ignores a notOwned response to a check that started before the purchase', async () => {
   const { billing, getState } = await launchStore();
-  billing.getEntitlement = () =>
-    new Promise((resolve) => setTimeout(() => resolve({ status: 'notOwned' }), 5_000));
+  billing.getEntitlement = respondNotOwnedLate;
   void getState().verifyEntitlement();
   await getState().buyAdRemoval();
   await jest.runAllTimersAsync();
   expect(getState().adsRemoved).toBe(true);
+});
+
+it('ignores a notOwned response to a restore that started before the purchase', async () => {
+  const { billing, getState } = await launchStore();
+  billing.restore = respondNotOwnedLate;
+  void getState().restorePurchase();
+  billing.setState({ account: 'purchased' });
+  await getState().verifyEntitlement();
+  await jest.runAllTimersAsync();
+  expect(getState()).toMatchObject({ adsRemoved: true, restoreStatus: 'idle' });
+});
+
+it('caches a purchase although an earlier write is slow', async () => {
+  const { billing, storage, getState } = await launchStore({ account: 'purchased' });
+  storage.beforeCall = jest
+    .fn()
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5_000)));
+  billing.setState({ account: 'notOwned' });
+  await getState().verifyEntitlement();
+  await getState().buyAdRemoval();
+  await jest.runAllTimersAsync();
+  await expect(loadEntitlement(storage)).resolves.toMatchObject({ adsRemoved: true });
 });
 
 it('stays pending while the store reports an unapproved purchase as not owned', async () => {

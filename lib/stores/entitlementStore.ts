@@ -39,19 +39,24 @@ export function createEntitlementStore(
   storage: KeyValueStorage,
 ): StoreApi<EntitlementState> {
   let confirmationCount = 0;
+  let lastSave = Promise.resolve();
 
   return createStore<EntitlementState>((set, get) => {
     function setEntitlement(adsRemoved: boolean, transactionId: string | null): void {
       set({ adsRemoved });
-      saveEntitlement(storage, {
+      const entitlement = {
         adsRemoved,
         productId: REMOVE_ADS_PRODUCT_ID,
         transactionId,
         verifiedAt: new Date().toISOString(),
-      }).then(
-        () => set({ hasSaveFailed: false }),
-        () => set({ hasSaveFailed: true }),
-      );
+      };
+      // One save at a time, so that an older one can never finish after a newer one.
+      lastSave = lastSave
+        .then(() => saveEntitlement(storage, entitlement))
+        .then(
+          () => set({ hasSaveFailed: false }),
+          () => set({ hasSaveFailed: true }),
+        );
     }
 
     function applyOwnership(ownership: Ownership): void {
@@ -65,6 +70,13 @@ export function createEntitlementStore(
         // purchaseStatus stays: StoreKit reports a purchase that awaits approval as not owned.
         setEntitlement(false, null);
       }
+    }
+
+    /** Resolves to null when the store confirmed a purchase while `request` was in flight. */
+    async function discardStaleResponse<Result>(request: Promise<Result>): Promise<Result | null> {
+      const countAtRequest = confirmationCount;
+      const result = await request;
+      return confirmationCount === countAtRequest ? result : null;
     }
 
     function isStoreBusy(): boolean {
@@ -86,10 +98,8 @@ export function createEntitlementStore(
       },
 
       async verifyEntitlement() {
-        const countAtRequest = confirmationCount;
-        const ownership = await billing.getEntitlement().catch(() => null);
-        // A response is stale when the store confirmed a purchase while it was in flight.
-        if (ownership && confirmationCount === countAtRequest) applyOwnership(ownership);
+        const ownership = await discardStaleResponse(billing.getEntitlement().catch(() => null));
+        if (ownership) applyOwnership(ownership);
       },
 
       async buyAdRemoval() {
@@ -104,7 +114,8 @@ export function createEntitlementStore(
         if (isStoreBusy()) return;
         set({ purchaseStatus: 'idle', restoreStatus: 'restoring' });
         try {
-          const result = await billing.restore();
+          const result = await discardStaleResponse(billing.restore());
+          if (!result) return;
           set({ restoreStatus: result.status === 'notOwned' ? 'notOwned' : 'idle' });
           if (result.status !== 'cancelled') applyOwnership(result);
         } catch (error) {
