@@ -4,7 +4,7 @@ import { getChunkKeys, splitIntoChunks, type ChunkReference } from './bodyChunks
 import type { KeyValueStorage } from './keyValueStorage';
 import { getRecordKeyOfChunk } from './storageKeys';
 
-export type ChunkedBody = { body: string; reference: ChunkReference };
+type ChunkedBody = { body: string; reference: ChunkReference };
 
 export type ChunkWriter = {
   /** Registers a body that was loaded from chunks. */

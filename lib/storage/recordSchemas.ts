@@ -24,7 +24,7 @@ export const storedNoteSchema = z.object({
   deletedAt: timestampSchema.nullable(),
 });
 
-export type StoredNote = z.infer<typeof storedNoteSchema>;
+type StoredNote = z.infer<typeof storedNoteSchema>;
 
 /** `title` is derived from `body`, and is empty for a blank note. */
 export type Note = StoredNote & { title: string };

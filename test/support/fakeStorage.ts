@@ -2,7 +2,7 @@ import type { KeyValueStorage, StorageEntry } from '@/lib/storage/keyValueStorag
 
 const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
 
-export type StorageCall = {
+type StorageCall = {
   method: keyof KeyValueStorage;
   keys: readonly string[];
   isWrite: boolean;

@@ -19,13 +19,17 @@ export async function submitField(label, text) {
   await pressButton('Save');
 }
 
+function getCardNamePattern(title) {
+  return new RegExp(`^${title},`);
+}
+
 /** Returns the cards whose note has `title`. */
 export function queryNoteCards(title) {
-  return screen.queryAllByRole('button', { name: new RegExp(`^${title},`) });
+  return screen.queryAllByRole('button', { name: getCardNamePattern(title) });
 }
 
 export function getNoteCard(title) {
-  return screen.getByRole('button', { name: new RegExp(`^${title},`) });
+  return screen.getByRole('button', { name: getCardNamePattern(title) });
 }
 
 export async function swipeNoteCard(title, direction) {
