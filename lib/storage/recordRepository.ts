@@ -22,6 +22,8 @@ export function createRecordRepository<Item extends TextRecord>(
   const chunkWriter = createChunkWriter(storage);
   const stagedRecords = new Map<string, Item>();
   const stagedRemovalKeys = new Set<string>();
+  /** A staged record in this set has failed to be written. */
+  const attemptedRecords = new WeakSet<Item>();
   const getKey = (record: Item): string => keyPrefix + record.id;
   const needsChunks = (record: Item): boolean => record.body.length > MAX_CHUNK_LENGTH;
 
@@ -31,6 +33,7 @@ export function createRecordRepository<Item extends TextRecord>(
   }
 
   async function writeShortRecords(records: Item[]): Promise<void> {
+    records.forEach((record) => attemptedRecords.add(record));
     await storage.multiSet(records.map((record) => [getKey(record), JSON.stringify(record)]));
     await chunkWriter.removeChunks(records.map(getKey));
     records.forEach(unstageRecord);
@@ -49,6 +52,14 @@ export function createRecordRepository<Item extends TextRecord>(
     await storage.multiRemove(keys);
     await chunkWriter.removeChunks(keys);
     keys.forEach((key) => stagedRemovalKeys.delete(key));
+  }
+
+  /** A record that does not fit on the disk fails its whole batch, so new changes get their own. */
+  function splitShortRecords(records: Item[]): Item[][] {
+    return [
+      ...splitIntoBatches(records.filter((record) => !attemptedRecords.has(record))),
+      ...splitIntoBatches(records.filter((record) => attemptedRecords.has(record))),
+    ];
   }
 
   /** An interrupted write leaves chunks behind. Those of an unreadable record are kept. */
@@ -93,7 +104,7 @@ export function createRecordRepository<Item extends TextRecord>(
       // Removals come first, because they free space on a full disk.
       return [
         ...splitIntoBatches([...stagedRemovalKeys]).map((keys) => () => removeRows(keys)),
-        ...splitIntoBatches(shortRecords).map((batch) => () => writeShortRecords(batch)),
+        ...splitShortRecords(shortRecords).map((batch) => () => writeShortRecords(batch)),
         ...records.filter(needsChunks).map((record) => () => writeLongRecord(record)),
       ];
     },

@@ -99,6 +99,14 @@ it('stores the newer text when an older write is slow', async () => {
   expect((await getStoredNote(id)).body).toBe('third');
 });
 
+it('stores a note while an earlier short note does not fit on the disk', async () => {
+  app.storage.capacityBytes = 5_000;
+  await createStoredNote('あ'.repeat(5_000));
+  const id = await createStoredNote('tea 300');
+
+  expect((await getStoredNote(id)).body).toBe('tea 300');
+});
+
 describe('on a disk too full for a second copy of a long note', () => {
   let id;
 
