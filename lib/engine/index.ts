@@ -1,9 +1,8 @@
 import { NoteEvaluation } from './note/NoteEvaluation';
 import type { CalculationSettings, NoteResult } from './types';
 
-export type { ErrorCause, ErrorKind } from './errors';
+export type { ErrorCause } from './errors';
 export { formatAmount, formatLineResult } from './format';
-export type { NoteEvaluation };
 export { formatPercent, parsePercent } from './percent';
 export { type BreakdownRow, buildBreakdown } from './queries/breakdown';
 export { COMPLETION_WORDS } from './queries/completions';

@@ -64,14 +64,16 @@ function createStatement(
 }
 
 /** Runs the stages that need no values: tokenize, mark text, select the expression and parse it. */
-export function parseLine(line: LineContext): ParsedLine {
-  const { text } = line;
+export function parseLine(wholeLine: LineContext): ParsedLine {
+  const { text } = wholeLine;
   const content = {
     start: findContentStart(text),
     end: isHeading(text) ? 0 : findCommentStart(text),
   };
-  const assignment = findAssignment(text, content.start);
-  const tokens = tokenizeLine(line, assignment?.valueStart ?? content.start, content.end);
+  const line =
+    content.end < text.length ? { ...wholeLine, text: text.slice(0, content.end) } : wholeLine;
+  const assignment = findAssignment(line.text, content.start);
+  const tokens = tokenizeLine(line, assignment?.valueStart ?? content.start);
   const marked: MarkedLine = { tokens, run: [], label: EMPTY_LABEL, sumLabel: null, assignment };
 
   let action: Action | null;

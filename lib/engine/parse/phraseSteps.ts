@@ -37,7 +37,7 @@ export function createTaxStep(tokens: Token[]): Span & TaxStep {
   };
 }
 
-export function createHalfStep(token: Token): Step {
+function createHalfStep(token: Token): Step {
   return createBinaryStep('discount', createLiteral(FIFTY_PERCENT, token));
 }
 

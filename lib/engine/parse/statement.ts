@@ -17,7 +17,7 @@ export type MarkedLine = {
   assignment: Assignment | null;
 };
 
-export type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels';
+type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels';
 
 /** What a line does once it is evaluated. */
 export type Action =

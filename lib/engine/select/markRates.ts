@@ -83,7 +83,7 @@ function markDurations(tokens: Token[], rate: Token, period: Unit): void {
 export function markRates(tokens: Token[]): void {
   const timesIndex = tokens.findIndex((token) => token.kind === 'times');
   if (timesIndex < 1 || tokens.some((token) => token.kind === 'conversion')) return;
-  markLabelledPrice(tokens, timesIndex - 1);
+  markLabelledPrice(tokens, timesIndex);
   const rates = tokens.filter((token) => token.kind === 'per');
   const period = rates.length === 1 ? getPeriod(rates[0]) : undefined;
   if (period) markDurations(tokens, rates[0], period);

@@ -18,6 +18,10 @@ describe('text that holds digits', () => {
     expect(getResultText(line)).toBe(expected);
   });
 
+  it('reads the end of a line before its comment', () => {
+    expect(getResultText('会費 ¥3,000- // memo')).toBe('3,000');
+  });
+
   it('reads a leading dash without a word as a minus', () => {
     expect(getResultText('- 700')).toBe('-700');
   });

@@ -1,20 +1,14 @@
 import { SYMBOLS } from '../vocabulary/keywords';
 
-import {
-  isDigit,
-  MAX_NAME_WORD_COUNT,
-  NAME,
-  NEXT_NAME_WORD,
-  skipPattern,
-  skipSpaces,
-} from './characters';
+import { isDigit, NAME, skipPattern, skipSpaces } from './characters';
 import { LITERAL_AT_DIGIT, LITERAL_AT_LETTER, LITERAL_AT_SYMBOL } from './literalPatterns';
 import { readAmount, readPrefixedMoney } from './readAmount';
+import { readName } from './readName';
 import { readSimpleAmount } from './readSimpleAmount';
 import { readTimeRange } from './readTimeRange';
 import { readConversion, readRate } from './readUnitPhrase';
 import { readWord } from './readWord';
-import { createToken, isAssignedName, type LineContext, type Token, type TokenKind } from './token';
+import { createToken, type LineContext, type Token, type TokenKind } from './token';
 
 function readLiteral(pattern: RegExp, text: string, start: number): Token | null {
   const end = skipPattern(pattern, text, start);
@@ -30,26 +24,6 @@ function readUnitPhrase(
   return readConversion(line, start) ?? readRate(line, start);
 }
 
-function readMultiWordName(line: LineContext, start: number, firstWordEnd: number): Token | null {
-  let name: Token | null = null;
-  for (let end = firstWordEnd, wordCount = 1; wordCount < MAX_NAME_WORD_COUNT; wordCount++) {
-    const nextEnd = skipPattern(NEXT_NAME_WORD, line.text, end);
-    if (nextEnd === end) break;
-    end = nextEnd;
-    if (line.getBindingKind(line.text.slice(start, end)) === 'variable') {
-      name = createToken('name', line.text, start, end);
-    }
-  }
-  return name;
-}
-
-/** The 2 of 単価2 is not an amount in a note that assigns 単価2 further down, or 単価1 anywhere. */
-function isNumberedName(line: LineContext, start: number, end: number): boolean {
-  if (!isDigit(line.text, end - 1)) return false;
-  const name = line.text.slice(start, end);
-  return isAssignedName(line, name) || isAssignedName(line, `${name.slice(0, -1)}1`);
-}
-
 function readAtLetter(
   line: LineContext,
   start: number,
@@ -57,14 +31,8 @@ function readAtLetter(
   previous: Token | undefined,
 ): Token {
   const { text } = line;
-  const longName = readMultiWordName(line, start, nameEnd);
-  if (longName) return longName;
-  const bindingKind = line.getBindingKind(text.slice(start, nameEnd));
-  if (bindingKind === 'variable') return createToken('name', text, start, nameEnd);
-  if (isNumberedName(line, start, nameEnd)) {
-    return createToken('word', text, start, nameEnd);
-  }
   return (
+    readName(line, start, nameEnd) ??
     readUnitPhrase(line, start, previous) ??
     readLiteral(LITERAL_AT_LETTER, text, start) ??
     readTimeRange(text, start) ??
@@ -127,16 +95,14 @@ function readToken(line: LineContext, start: number, previous: Token | undefined
     : readAtSymbol(line, start, previous);
 }
 
-export function tokenizeLine(line: LineContext, start: number, end: number): Token[] {
+export function tokenizeLine(line: LineContext, start: number): Token[] {
   const tokens: Token[] = [];
   let token: Token | undefined;
-  for (
-    let index = skipSpaces(line.text, start);
-    index < end;
-    index = skipSpaces(line.text, token.end)
-  ) {
+  let index = skipSpaces(line.text, start);
+  while (index < line.text.length) {
     token = readToken(line, index, token);
     tokens.push(token);
+    index = skipSpaces(line.text, token.end);
   }
   return tokens;
 }
