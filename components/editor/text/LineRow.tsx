@@ -5,6 +5,7 @@ import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
 import { defineStyles } from '@/context/PaletteContext';
 import type { PageRow } from '@/lib/editor/pageRows';
 
+import { IS_INPUT_TRANSPARENT } from './inputTransparency';
 import { ResultCell, type GetCellProps } from './ResultCell';
 import type { TextMetrics } from './useTextMetrics';
 
@@ -17,7 +18,7 @@ type Props = {
   caret?: { column: number; viewRef: RefObject<View | null>; isLineUnfinished: boolean };
 };
 
-/** An invisible copy of the line, which wraps as the input does, and its result beside it. */
+/** A copy of the line, which wraps as the input does, and its result beside it. */
 export const LineRow = memo(function LineRow(props: Props) {
   const { row, metrics, columnWidth, getCellProps, caret } = props;
   const { id, text, highlights, result, resultWidthEm } = row;
@@ -30,7 +31,11 @@ export const LineRow = memo(function LineRow(props: Props) {
         style={[styles.copy, { minHeight: metrics.lineHeight, marginRight: columnWidth }]}
       >
         <Text testID="line-copy" {...metrics.textProps}>
-          <HighlightedSpans text={text} highlights={highlights} />
+          <HighlightedSpans
+            text={text}
+            highlights={highlights}
+            hasSyntheticBold={IS_INPUT_TRANSPARENT}
+          />
         </Text>
         {caret && (
           <View ref={caret.viewRef} collapsable={false} style={styles.textBeforeCaret}>
@@ -54,6 +59,13 @@ export const LineRow = memo(function LineRow(props: Props) {
 
 const useStyles = defineStyles((palette) => ({
   total: { backgroundColor: palette.accentTint },
-  copy: { flexDirection: 'row', opacity: 0 },
-  textBeforeCaret: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row' },
+  copy: { flexDirection: 'row', opacity: IS_INPUT_TRANSPARENT ? 1 : 0 },
+  textBeforeCaret: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    opacity: 0,
+  },
 }));

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Text, type TextInput, type TextInputProps } from 'react-native';
 
 import { HighlightedSpans } from '@/components/editor/HighlightedSpans';
-import { applyOpacity } from '@/constants/theme';
+import { applyOpacity, TRANSPARENT } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
 import { useServices } from '@/context/ServicesContext';
 import type { EditorStore } from '@/lib/editor/editorState';
 import type { PageRow } from '@/lib/editor/pageRows';
 
+import { IS_INPUT_TRANSPARENT } from './inputTransparency';
 import { useSelectionSync } from './useSelectionSync';
 import type { SharedTextProps } from './useTextMetrics';
 
@@ -69,11 +70,14 @@ export function NoteInput({
       {...textProps}
       {...keyboardProps}
       {...changeHandlers}
+      style={[textProps.style, IS_INPUT_TRANSPARENT && { color: TRANSPARENT }]}
     >
       <Text allowFontScaling={false}>
-        {rows.map(({ id, text, highlights }, index) => (
-          <LineSpans key={id} text={text} highlights={highlights} isFirst={index === 0} />
-        ))}
+        {IS_INPUT_TRANSPARENT
+          ? rows.map((row) => row.text).join('\n')
+          : rows.map(({ id, text, highlights }, index) => (
+              <LineSpans key={id} text={text} highlights={highlights} isFirst={index === 0} />
+            ))}
       </Text>
     </NoteTextInput>
   );

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
-import { Dimensions, TextInput } from 'react-native';
+import { Dimensions, Platform, TextInput } from 'react-native';
 
-import { LIGHT_PALETTE } from '@/constants/theme';
+import { LIGHT_PALETTE, TRANSPARENT } from '@/constants/theme';
 import {
   changeNoteText,
   getNoteInput,
@@ -14,26 +14,41 @@ import {
 } from '@/test/support/editorDriver';
 import { advanceTime, pressButton } from '@/test/support/renderApp';
 
+const IS_IOS = Platform.OS === 'ios';
+
 function getLineCopies() {
   return screen.getAllByTestId('line-copy', { includeHiddenElements: true });
 }
 
+/** Returns the visible span, which is in a row on iOS and in the input on Android. */
 function getSpan(text) {
-  return within(getNoteInput()).getByText(text);
+  return (IS_IOS ? getLineCopies() : [getNoteInput()]).flatMap((parent) =>
+    within(parent).queryAllByText(text, { includeHiddenElements: true }),
+  )[0];
 }
 
 describe('alignment', () => {
-  it('gives the input and its invisible copy the same text', async () => {
+  it('gives the input and the rows the same text', async () => {
     await renderEditor('買い物\n\n牛乳 228円 \n');
     expect(getLineCopies().map(getTextContent)).toEqual(['買い物', '', '牛乳 228円 ', '']);
     expect(getNoteText()).toBe('買い物\n\n牛乳 228円 \n');
   });
 
-  it('gives the input and its invisible copy the same text style', async () => {
+  it('gives the input and the rows the same text metrics', async () => {
     await renderEditor('milk 228');
     const { style, allowFontScaling, textBreakStrategy } = getLineCopies()[0].props;
-    expect(getNoteInput().props.style).toEqual(style);
+    const color = IS_IOS ? TRANSPARENT : style.color;
+    expect(getNoteInput()).toHaveStyle({ ...style, color });
     expect(getNoteInput().props).toMatchObject({ allowFontScaling, textBreakStrategy });
+  });
+
+  it('gives a title the same font weight in the input and its row', async () => {
+    await renderEditor('買い物');
+    const spans = [getNoteInput(), getLineCopies()[0]].map((parent) =>
+      within(parent).getByText('買い物', { includeHiddenElements: true }),
+    );
+    const [inputWeight, rowWeight] = spans.map((span) => span.props.style?.fontWeight);
+    expect(rowWeight).toBe(inputWeight);
   });
 
   it('scales the text with the system font size, in whole points', async () => {
@@ -83,7 +98,7 @@ describe('typing', () => {
 
 describe('colouring', () => {
   it.each([
-    ['Trip', { fontWeight: '700' }],
+    ['Trip', IS_IOS ? { textShadowColor: LIGHT_PALETTE.text } : { fontWeight: '700' }],
     ['fare', { color: LIGHT_PALETTE.success }],
     ['900', { color: LIGHT_PALETTE.accent }],
     ['total', { color: LIGHT_PALETTE.warning }],
@@ -92,6 +107,11 @@ describe('colouring', () => {
     await renderEditor();
     changeNoteText('Trip\nfare = 900\ntotal // paid');
     expect(getSpan(text)).toHaveStyle(expectedStyle);
+  });
+
+  it('styles spans of the input only on Android, because iOS cannot restyle Japanese', async () => {
+    await renderEditor('牛乳 228円');
+    expect(within(getNoteInput()).queryAllByText('228円')).toHaveLength(IS_IOS ? 0 : 1);
   });
 
   it('colours only the number that is counted', async () => {

@@ -82,6 +82,8 @@ export function TextArea(props: Props): ReactElement {
         <View style={[styles.columnRule, { right: columnWidth - 1 }]} />
         <View style={[styles.inputFrame, { right: columnWidth }]}>
           <NoteInput
+            // A mounted iOS input that holds Japanese text ignores a new font size.
+            key={metrics.fontSize}
             editor={editor}
             rows={rows}
             inputRef={inputRef}

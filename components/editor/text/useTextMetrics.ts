@@ -7,7 +7,7 @@ import { usePalette } from '@/context/PaletteContext';
 const BASE_FONT_SIZE = 16;
 const LINE_SPACING = 16;
 
-/** The input and each line's invisible copy must get these props, or they wrap differently. */
+/** The input and each line's copy must get these props, or they wrap differently. */
 export type SharedTextProps = {
   style: TextStyle;
   allowFontScaling: false;
