@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal } from 'react-native-paper';
 
@@ -12,6 +12,8 @@ import type { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { useToastDismissal } from './useToastDismissal';
 
+const MAX_WIDTH = 420;
+
 export type DialogAction = ComponentProps<typeof Button>;
 
 type Props = { title: string; children: ReactNode; actions: DialogAction[]; onDismiss: () => void };
@@ -20,6 +22,7 @@ type Props = { title: string; children: ReactNode; actions: DialogAction[]; onDi
 export function DialogSurface({ title, children, actions, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * SPACE.xl);
   useToastDismissal();
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -29,7 +32,7 @@ export function DialogSurface({ title, children, actions, onDismiss }: Props): R
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('common.close')}
           style={styles.wrapper}
-          contentContainerStyle={styles.dialog}
+          contentContainerStyle={[styles.dialog, { width }]}
         >
           <ScrollView
             alwaysBounceVertical={false}
@@ -51,10 +54,11 @@ export function DialogSurface({ title, children, actions, onDismiss }: Props): R
 const useStyles = defineStyles((palette) => ({
   viewport: { flex: 1 },
   wrapper: { padding: SPACE.xl },
+  // On iOS, Paper splits this style between two painted views. Only the outer one gets `width` and
+  // `flexShrink`, and only the inner one gets `maxWidth` and `maxHeight`.
   dialog: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 420,
+    maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: RADIUS.xl,
     borderWidth: 1,
