@@ -1,8 +1,10 @@
+import { usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 
 import { CONTENT_COLUMN, RADIUS, SPACE } from '@/constants/theme';
@@ -15,6 +17,7 @@ export function ToastHost(): ReactElement | null {
   const { toast, bottomOffset, dismissToast } = useStore(useToastStore());
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const isModalRouteOpen = usePathname() === '/new-note';
 
   useEffect(() => {
     // Snackbar is a live region, which only Android announces.
@@ -23,7 +26,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) + bottomOffset;
-  return (
+  const snackbar = (
     <Snackbar
       key={toast.id}
       visible
@@ -35,6 +38,14 @@ export function ToastHost(): ReactElement | null {
     >
       {toast.message}
     </Snackbar>
+  );
+  if (Platform.OS !== 'ios' || !isModalRouteOpen) return snackbar;
+  // iOS presents a modal route above the root view. Other routes avoid the overlay, because it
+  // takes VoiceOver's focus.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {snackbar}
+    </FullWindowOverlay>
   );
 }
 
