@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FLOATING_BUTTON_INSET } from '@/components/ui/FloatingButton';
@@ -12,6 +12,8 @@ import { defineStyles } from '@/context/PaletteContext';
 import { useToastOffset } from '@/context/ToastContext';
 
 const TAB_BAR_HEIGHT = 62;
+/** iOS has no accessibility trait for the roles `tablist` and `tab`, and Android rejects `tabbar`. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export const TABS = [
   { name: 'index', icon: 'document-text', labelKey: 'notes.title', hasFloatingButton: true },
@@ -35,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.row}>
+      <View collapsable={false} accessibilityRole={TAB_BAR_ROLE} style={styles.row}>
         {TABS.map(({ name, icon, labelKey }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'mutedText';
