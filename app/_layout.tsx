@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { useStorageMaintenance } from '@/components/root/useStorageMaintenance';
+import { ModalHost } from '@/components/ui/ModalPortal';
 import { TRANSPARENT } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
 
@@ -26,7 +26,7 @@ export default function StackLayout(): ReactElement {
 
   // Sheets and dialogs mount in this host, which is inside the error boundary and below toasts.
   return (
-    <Portal.Host>
+    <ModalHost>
       <Stack
         screenOptions={{
           headerShown: false,
@@ -36,6 +36,6 @@ export default function StackLayout(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="new-note" options={SHEET_ROUTE_OPTIONS} />
       </Stack>
-    </Portal.Host>
+    </ModalHost>
   );
 }

@@ -50,6 +50,7 @@ it.each(['100.1', '-1', 'ten', ''])('refuses the rate "%s" inline', async (text)
   await enterRate('Tax rate', text);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 100.');
+  await pressButton('Cancel');
   expect(getRow('Tax rate')).toHaveTextContent(/10%/);
 });
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { DialogSurface } from '@/components/ui/DialogSurface';
 import { MessageDialog } from '@/components/ui/MessageDialog';
+import { ModalPortal } from '@/components/ui/ModalPortal';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import type { RestorePreview } from '@/lib/export/backup';
@@ -31,7 +31,7 @@ export function RestorePreviewDialog({ preview, onConfirm, onDismiss }: Props): 
     );
   }
   return (
-    <Portal>
+    <ModalPortal>
       <DialogSurface
         title={t('data.preview.title')}
         actions={[
@@ -54,6 +54,6 @@ export function RestorePreviewDialog({ preview, onConfirm, onDismiss }: Props): 
         </SettingsSection>
         <AppText color="secondaryText">{t('data.preview.message')}</AppText>
       </DialogSurface>
-    </Portal>
+    </ModalPortal>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { type DialogAction, DialogSurface } from './DialogSurface';
+import { ModalPortal } from './ModalPortal';
 
 type Props = {
   title: string;
@@ -20,10 +20,10 @@ export function MessageDialog({ title, message, confirmAction, onDismiss }: Prop
     ? [{ label: t('common.cancel'), variant: 'secondary', onPress: onDismiss }, confirmAction]
     : [{ label: t('common.ok'), onPress: onDismiss }];
   return (
-    <Portal>
+    <ModalPortal>
       <DialogSurface title={title} actions={actions} onDismiss={onDismiss}>
         <AppText color="secondaryText">{message}</AppText>
       </DialogSurface>
-    </Portal>
+    </ModalPortal>
   );
 }

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
-import { Portal, TextInput } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
 
 import { AppText } from './AppText';
 import { DialogSurface } from './DialogSurface';
+import { ModalPortal } from './ModalPortal';
 
 export type FieldValidation = { value: string } | { errorMessage: string };
 
@@ -26,9 +27,9 @@ type Props = {
 export function TextFieldDialog(props: Props): ReactElement {
   // Portal updates its children one render late, so state outside it would disturb the IME.
   return (
-    <Portal>
+    <ModalPortal>
       <TextFieldForm {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
