@@ -32,6 +32,8 @@ type Props = {
   inputRef: RefObject<TextInput | null>;
   textProps: SharedTextProps;
   keyboardProps: KeyboardProps;
+  /** The native input has rejected a new page in favour of a keystroke, and must be remounted. */
+  onStaleText: () => void;
 };
 
 /** Sets neither `maxLength` nor `autoCorrect={false}`, which can disable kana input. */
@@ -41,11 +43,12 @@ export function NoteInput({
   inputRef,
   textProps,
   keyboardProps,
+  onStaleText,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { NoteTextInput } = useServices();
-  const changeHandlers = useSelectionSync(editor, inputRef);
+  const changeHandlers = useSelectionSync(editor, inputRef, onStaleText);
   const [opensFocused] = useState(editor.getState().isEditing);
   return (
     <NoteTextInput

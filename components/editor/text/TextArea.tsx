@@ -1,4 +1,4 @@
-import { type ReactElement, type RefObject, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, type RefObject, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -34,6 +34,7 @@ export function TextArea(props: Props): ReactElement {
   const styles = useStyles();
   const metrics = useTextMetrics();
   const settings = useCalculationSettings();
+  const [remountCount, setRemountCount] = useState(0);
   const { scrollProps, scrollRef, contentRef, caretRef } = useCaretScroll(
     editor,
     metrics.lineHeight,
@@ -56,6 +57,11 @@ export function TextArea(props: Props): ReactElement {
     viewRef: caretRef,
     isLineUnfinished: caretLine.isUnfinished,
   };
+
+  function remountInput(): void {
+    editor.setState({ isEditing: false });
+    setRemountCount((count) => count + 1);
+  }
 
   return (
     <ScrollView
@@ -83,12 +89,13 @@ export function TextArea(props: Props): ReactElement {
         <View style={[styles.inputFrame, { right: columnWidth }]}>
           <NoteInput
             // A mounted iOS input that holds Japanese text ignores a new font size.
-            key={metrics.fontSize}
+            key={`${metrics.fontSize}:${remountCount}`}
             editor={editor}
             rows={rows}
             inputRef={inputRef}
             textProps={metrics.textProps}
             keyboardProps={keyboardProps}
+            onStaleText={remountInput}
           />
         </View>
       </View>

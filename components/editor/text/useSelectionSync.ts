@@ -4,6 +4,8 @@ import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import type { EditorStore } from '@/lib/editor/editorState';
 import type { InputState } from '@/lib/editor/textEdits';
 
+import { isPageReplaced, isStaleText } from './staleText';
+
 /** Only Android reports the selection after each programmatic edit, possibly after the next one. */
 const ECHO_TIMEOUT_MS = Platform.OS === 'android' ? 200 : 0;
 
@@ -22,14 +24,20 @@ function isCaretPreserved(previous: InputState, next: InputState): boolean {
 export function useSelectionSync(
   editor: EditorStore,
   inputRef: RefObject<TextInput | null>,
+  onStaleText: () => void,
 ): Pick<TextInputProps, 'onChangeText' | 'onSelectionChange'> {
   /** The input's own text, while one of its events is being handled. */
   const reportedText = useRef<string | null>(null);
+  /** The input's text before the last change of page. */
+  const replacedText = useRef<string | null>(null);
   const echoDeadlineMs = useRef(0);
 
   useEffect(
     () =>
       editor.subscribe((state, previous) => {
+        if (isPageReplaced(previous, state)) {
+          replacedText.current = reportedText.current ?? previous.text;
+        }
         if (state.selection === previous.selection || state.text === reportedText.current) return;
         echoDeadlineMs.current = Date.now() + ECHO_TIMEOUT_MS;
         if (reportedText.current === null && isCaretPreserved(previous, state)) return;
@@ -50,7 +58,14 @@ export function useSelectionSync(
   }
 
   return {
-    onChangeText: (text) => reportEvent(text, () => editor.getState().changeText(text)),
+    onChangeText(text) {
+      const { text: pageText, changeText } = editor.getState();
+      if (replacedText.current !== null && isStaleText(text, replacedText.current, pageText)) {
+        return onStaleText();
+      }
+      replacedText.current = null;
+      reportEvent(text, () => changeText(text));
+    },
 
     onSelectionChange({ nativeEvent }) {
       const { text, selection, setSelection } = editor.getState();
