@@ -33,12 +33,13 @@ function joinQuantities(tokens: Token[]): Join | null {
   return tokenCount > 1 ? { kind: 'amount', value, tokenCount } : null;
 }
 
-/** 2〜3個, 10-15 min, 大さじ1〜2, won 7-4 today. */
+/** 2〜3個, 2、3滴, 10-15 min, 大さじ1〜2, won 7-4 today. */
 function joinRange([low, mark, high, next]: Token[]): Join | null {
   if (!low.value || !high?.value) return null;
   const isHyphenated =
     mark.text === '-' && isInteger(low) && areAdjacent(low, mark) && areAdjacent(mark, high);
-  if (mark.text !== '~' && !isHyphenated) return null;
+  const isListed = mark.text === '、' && isInteger(low, 1) && high.kind === 'count';
+  if (mark.text !== '~' && !isHyphenated && !isListed) return null;
 
   const isAscending = low.value.amount.lessThan(high.value.amount);
   const isRange =

@@ -5,6 +5,7 @@ import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords
 import {
   areAdjacent,
   getNeighbors,
+  isAmount,
   isEnglishWord,
   isInteger,
   isMoney,
@@ -29,9 +30,9 @@ export function isMonthAndDay(tokens: Token[]): boolean {
 
 function startsMonthAndDay(line: LineContext, tokens: Token[], index: number): boolean {
   const day = tokens[index + 2];
-  if (tokens[index + 1]?.text !== '/' || !day || day.value?.unit || !isInteger(tokens[index], 2)) {
-    return false;
-  }
+  if (tokens[index + 1]?.text !== '/' || !day || !isInteger(tokens[index], 2)) return false;
+  // 4/2 kg is a division. In "4/2 day 7:00-19:30" the unit is the first word of the label.
+  if (day.value?.unit && !(index === 0 && isAmount(tokens[DATE_TOKEN_COUNT]))) return false;
   return MONTH_AND_DAY.test(line.text.slice(tokens[index].start, day.end));
 }
 
@@ -98,12 +99,18 @@ function isDate(line: LineContext, candidate: Candidate): boolean {
   const weekdays = [before.at(-1), after[after[0]?.kind === 'open' ? 1 : 0]];
   if (weekdays.some((token) => token && WEEKDAYS.has(token.text))) return true;
   const suffix = date[2].text.replace(/^\d+ ?/, '') || after[0]?.text;
+  // Deposit 6/30 -400
+  const precedesSign =
+    after[0]?.kind === 'minus' &&
+    !areAdjacent(date.at(-1), after[0]) &&
+    areAdjacent(after[0], after[1]);
+  if (precedesSign && before.length > 0) return isLabelledDate(candidate);
   if (continuesArithmetic(after) || QUOTIENT_WORDS.has(suffix)) return false;
   if (before.length > 0) return isTitle(line, before, after) || isLabelledDate(candidate);
   const next: Neighbor = after[0];
   const precedesLabel =
     next?.syntaxRole === 'text' || next?.syntaxRole === 'infix' || isWordLike(next);
-  return precedesLabel || date[2].kind !== 'amount';
+  return precedesLabel || !isInteger(date[2]);
 }
 
 /** Budget 2027, 家計簿 2027/1, Budget 2026-27. */

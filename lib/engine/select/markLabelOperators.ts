@@ -16,7 +16,8 @@ function refersToLines(line: LineContext, chain: Token[]): boolean {
   const terms = joinTokenTexts(chain).split(/ ?[-+/] ?/);
   const isBound = (term: string): boolean =>
     term.split(' ').some((_, index, words) => line.getBindingKind(words.slice(index).join(' ')));
-  return terms.some(isBound);
+  // A title often holds a word that the note assigns further down.
+  return line.isFirstLine ? terms.every(isBound) : terms.some(isBound);
 }
 
 /** Marks operators that only join the words of a label: パン+牛乳 350円, Uber - airport $35. */

@@ -41,6 +41,7 @@ describe('text that holds digits', () => {
   it.each([
     ['3/4 ランチ 880', '880'],
     ['3/4 - Lunch $12', '12'],
+    ['4/2 day 7:00-19:30', '12.5 h'],
   ])('ignores a leading month/day before a label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });
@@ -91,9 +92,12 @@ describe('text that holds digits', () => {
     },
   );
 
-  it.each(['2〜3個', 'Bake 10-15 min', '1-2 limes'])('ignores ranges of counts: %s', (line) => {
-    expect(getResultText(line)).toBe('');
-  });
+  it.each(['2〜3個', '2、3滴', 'Bake 10-15 min', '1-2 limes'])(
+    'ignores ranges of counts: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
 
   it.each([
     'table for 5',
@@ -114,6 +118,7 @@ describe('text that holds digits', () => {
     ['Rent 1200 due Friday', '1,200'],
     ['Piano lesson 45', '45'],
     ['Uber 12 home', '12'],
+    ['Food 800ish', '800'],
     ['Groceries 85 Trader Joes', '85'],
     ['約500くらい', '500'],
   ])('keeps an amount among words: %s', (line, expected) => {
@@ -166,6 +171,7 @@ describe('text that holds digits', () => {
 
   it.each([
     ['Refund: -$20', '-20'],
+    ['Deposit 6/30 -400.00', '-400'],
     ['Day 2: Refund -45', '-45'],
     ['Eggs (12) -4.50', '-4.5'],
   ])("reads a sign after a label's punctuation or detail: %s", (line, expected) => {

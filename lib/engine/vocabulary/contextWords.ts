@@ -35,16 +35,16 @@ export const ORDINAL_WORDS =
   createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
   phase, level, lesson, option, order, item, gate, platform, terminal, exit, aisle, lane, register,
   table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
-  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, turns, aged, 担当, 第, その, レジ, テーブル`);
+  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, turns, aged, term, period, quarter, hwy, highway, flat, unit, bin, block, building, 担当, 第, その, レジ, テーブル`);
 
 export const YEAR_LEADING_WORDS = createWordSet(
-  'in, the, her, his, my, our, since, until, year, fy, spring, summer, fall, autumn, winter',
+  'expires, in, the, her, his, my, our, since, until, year, fy, spring, summer, fall, autumn, winter',
 );
 
 /** Any integer after one of these is an identifier: ID 4821. */
 export const IDENTIFIER_WORDS =
   createWordSet(`id, p, pp, pin, call, dial, zip, ext, ref, po, apt, suite, auth,
-  confirmation, conf, sku, 担当, 伝票`);
+  confirmation, conf, sku, folio, branch, txn, trans, batch, seq, 担当, 伝票`);
 export const IDENTIFIER_ENDINGS = splitWords(
   '番号, 内線, 品番, 型番, 4桁, 末尾, last 4, last four, number, ending in, ending, code',
 );

@@ -15,7 +15,7 @@ const ENGLISH_COUNTERS = `person, adult, child, kid, guest, head, night, month, 
 const OTHER_COUNTERS = `people, ppl, pax, children, guests, nights, months, years, items, units,
   pieces, pcs, sheets, pages, words, copies, points, pts, steps, gallons, calories, kcal, ct, count, p,
   mpg, mph, kwh, kw, watt, watts, volt, volts, amp, amps, mah, mb, gb, tb, mbps, gbps, psi, btu, hp,
-  lumen, lumens, awg, gauge, grit, ply, mil, cu ft, cu yd, sq m, sq yd, sq in, lin ft, linear ft, square feet, cubic, degrees, ℃, ℉, °c, °f, °, ', "`;
+  bed, bath, lumen, lumens, awg, gauge, grit, ply, mil, cu ft, cu yd, sq m, sq yd, sq in, lin ft, linear ft, square feet, cubic, degrees, ℃, ℉, °c, °f, °, ', "`;
 
 /** Nouns that contain a price without stating one, such as 100円ショップ and 500円玉. */
 const PRICE_NOUNS = '円ショップ, 円均一, 円玉, 円札, 円硬貨, 円切手, 円カット, 円寿司';
@@ -49,7 +49,7 @@ export const RATE_WORDS = createSpellingTable([
 
 /** Words that may touch an amount without changing it: 500くらい. */
 export const FILLER_SUFFIXES =
-  createWordSet(`くらい, ぐらい, ほど, 程, 程度, 前後, ずつ, です, でした,
+  createWordSet(`ish, くらい, ぐらい, ほど, 程, 程度, 前後, ずつ, です, でした,
   だった, 也, 強, 弱, 以上, 以下, 以内, まで, から, のみ, だけ, は, が, に, も, 対象, 対象額, 軽, 内, 外, 込, 非`);
 
 /** A number that one of these directly follows is part of a word: 2次会, 1月分. */
