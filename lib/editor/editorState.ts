@@ -23,6 +23,7 @@ export type EditorState = EditorDocument &
     setSelection(selection: Span): void;
     insertText(text: string): void;
     insertWord(word: string): void;
+    insertTotal(keyword: string): void;
     insertLines(text: string): void;
     deleteBackward(): void;
     /** Replaces the `prefixLength` characters before the caret. */

@@ -12,6 +12,8 @@ import {
   deleteBackward,
   type InputState,
   insertLines,
+  insertText,
+  insertTotal,
   insertWord,
   replaceSpan,
 } from './textEdits';
@@ -58,7 +60,8 @@ export function createEditorStore(body: string, settings: CalculationSettings): 
         set({ selection: { start: clamp(start), end: clamp(end) } });
       },
 
-      insertText: (text) => commitEdit(replaceSpan(get().text, get().selection, text), 'typing'),
+      insertText: (text) => commitEdit(insertText(get(), text), 'typing'),
+      insertTotal: (keyword) => commitEdit(insertTotal(get(), keyword)),
       insertWord: (word) => commitEdit(insertWord(get(), word)),
       insertLines: (text) => commitEdit(insertLines(get(), text)),
       deleteBackward: () => commitEdit(deleteBackward(get()), 'deletion'),

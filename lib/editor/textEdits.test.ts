@@ -1,4 +1,4 @@
-import { deleteBackward, insertLines, insertWord } from './textEdits';
+import { deleteBackward, insertLines, insertText, insertTotal, insertWord } from './textEdits';
 
 /** Applies `edit` to a text in which "|" marks the caret, or both ends of the selection. */
 function applyEdit(markedText, edit, ...editArguments) {
@@ -54,5 +54,25 @@ describe('insertLines', () => {
 
   it('inserts below a line that has text', () => {
     expect(applyEdit('mi|lk\nb', insertLines, '1 + 2')).toBe('milk\n1 + 2|\nb');
+  });
+});
+
+describe('insertText', () => {
+  it('separates a digit from a Latin word', () => {
+    expect(applyEdit('Milk|', insertText, '2')).toBe('Milk 2|');
+  });
+
+  it.each(['v', '牛乳', '12'])('joins a digit to "%s"', (text) => {
+    expect(applyEdit(`${text}|`, insertText, '2')).toBe(`${text}2|`);
+  });
+});
+
+describe('insertTotal', () => {
+  it.each(['Drinks 43', '牛乳 228円', '1980 税込'])('starts a new line after "%s"', (line) => {
+    expect(applyEdit(`${line}|`, insertTotal, '合計')).toBe(`${line}\n合計|`);
+  });
+
+  it.each(['1人あたり ', '5000−', ''])('stays on the line after "%s"', (line) => {
+    expect(applyEdit(`${line}|`, insertTotal, '合計')).toBe(`${line}合計|`);
   });
 });

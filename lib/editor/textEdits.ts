@@ -5,6 +5,9 @@ export type InputState = { text: string; selection: Span };
 
 const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
 
+/** Ends in an amount, with its counter or tax phrase at most, unlike the label 1人あたり. */
+const FINISHED_ITEM = /[\d０-９][円%％)）万千個本枚人]{0,2} ?(?:税込|軽減|税抜|\+tax)? *$/;
+
 /** A flag, or a character with the marks, modifiers, tags and joined emoji that follow it. */
 const GRAPHEME =
   /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*|\s/gu;
@@ -29,6 +32,24 @@ export function insertWord({ text, selection }: InputState, word: string): Input
     WORD_CHARACTER.test(text.charAt(offset)) ? ' ' : '';
   const separatedWord = getSeparator(selection.start - 1) + word + getSeparator(selection.end);
   return replaceSpan(text, selection, separatedWord);
+}
+
+/** Digits joined to a Latin word are not an amount, so a space separates them: Milk 228, but v1. */
+export function insertText({ text, selection }: InputState, keyText: string): InputState {
+  const followsWord = /[a-z]{2}$/i.test(
+    text.slice(Math.max(0, selection.start - 2), selection.start),
+  );
+  return replaceSpan(text, selection, followsWord && /^\d/.test(keyText) ? ` ${keyText}` : keyText);
+}
+
+/** After an amount at the end of a line, a total keyword would be a mere word, so it starts a new line. */
+export function insertTotal(input: InputState, keyword: string): InputState {
+  const { text, selection } = input;
+  const isAtLineEnd = selection.end === text.length || text[selection.end] === '\n';
+  const line = text.slice(0, selection.start).split('\n').at(-1) ?? '';
+  return isAtLineEnd && FINISHED_ITEM.test(line)
+    ? replaceSpan(text, selection, `\n${keyword}`)
+    : insertWord(input, keyword);
 }
 
 /** Inserts `lines` on the caret's line when it is empty, and below it otherwise. */

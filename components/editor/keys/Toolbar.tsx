@@ -22,7 +22,7 @@ export function Toolbar({ editor, isKeypadMode, onToggleMode }: Props): ReactEle
   const { t } = useTranslation();
   const canUndo = useStore(editor, (state) => state.undoSteps.length > 0);
   const canRedo = useStore(editor, (state) => state.redoSteps.length > 0);
-  const { insertText, insertWord, undoEdit, redoEdit } = editor.getState();
+  const { insertText, insertTotal, undoEdit, redoEdit } = editor.getState();
   return (
     <View role="toolbar" style={styles.toolbar}>
       <Key
@@ -47,7 +47,7 @@ export function Toolbar({ editor, isKeypadMode, onToggleMode }: Props): ReactEle
         isWord
         text={TOTAL_KEYWORD}
         label={t('editor.keys.total')}
-        onPress={() => insertWord(TOTAL_KEYWORD)}
+        onPress={() => insertTotal(TOTAL_KEYWORD)}
       />
       <Key
         size="toolbar"
