@@ -39,6 +39,7 @@ function shiftCharacter(character: string, offset: number): string {
 function compileTerm(term: string): RegExp {
   const source = term
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(/(\d),?(?=\d)/g, '$1,?')
     .replace(/[ァ-ヶ]/g, (kana) => shiftCharacter(kana, -KATAKANA_OFFSET))
     .replace(/[ぁ-ゖ]/g, (kana) => `[${kana}${shiftCharacter(kana, KATAKANA_OFFSET)}]`);
   return new RegExp(source);
@@ -51,7 +52,7 @@ function compileQuery(query: string): RegExp[] {
 
 /**
  * Returns the notes that contain every word of `query`, in their given order, ignoring case,
- * character width and hiragana/katakana. A blank query matches every note.
+ * character width, hiragana/katakana and commas in numbers. A blank query matches every note.
  */
 export function searchNotes(notes: readonly Note[], query: string): readonly Note[] {
   return compileQuery(query).reduce(
