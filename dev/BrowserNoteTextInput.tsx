@@ -52,6 +52,13 @@ export function BrowserNoteTextInput({
     return () => document.removeEventListener('mousedown', keepFocus, true);
   }, []);
 
+  // The browser's own undo history does not know of the editor's edits, and would corrupt the text.
+  useEffect(() => {
+    textareaRef.current.onbeforeinput = (event) => {
+      if (event.inputType.startsWith('history')) event.preventDefault();
+    };
+  }, []);
+
   // Chromium takes many seconds to put a long text in a textarea, so a paste bypasses it.
   const { onChangeText } = inputProps;
   useEffect(() => {
