@@ -46,7 +46,7 @@ export function AdBanner({ isHidden }: Props): ReactElement | null {
         variant="overline"
         color="secondaryText"
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        style={styles.badge}
+        style={[styles.badge, { width: (imageHeight * creative.width) / creative.height }]}
       >
         {t('ads.banner.badge')}
       </AppText>
@@ -68,6 +68,12 @@ export function AdBanner({ isHidden }: Props): ReactElement | null {
 
 const useStyles = defineStyles((palette) => ({
   banner: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.background },
-  badge: { paddingHorizontal: SPACE.lg, paddingVertical: 2, fontSize: 11 },
+  badge: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: 2,
+    fontSize: 11,
+  },
   image: { width: '100%', minHeight: MIN_TOUCH_SIZE },
 }));

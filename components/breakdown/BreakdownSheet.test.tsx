@@ -34,7 +34,7 @@ describe('bars', () => {
   it('groups the discounts', async () => {
     await openBreakdown('Shoes 100\nCoupon -10\nPoints -5');
 
-    expect(getVisibleTexts(/^(Deductions|-15)$/)).toEqual(['Deductions', '-15']);
+    expect(getVisibleTexts(/^(Discounts|-15)$/)).toEqual(['Discounts', '-15']);
   });
 
   it('does not show a small share as 0%', async () => {
@@ -74,8 +74,16 @@ describe('bill splitter', () => {
     expect(screen.getByText('3,000')).toBeOnTheScreen();
   });
 
-  it('takes no fewer than two people', async () => {
+  it('starts with the divisor of a total line', async () => {
+    await openBreakdown('Meal 9,000円\n合計 ÷ 4');
+
+    expect(getVisibleTexts(/^(Per person|2,250)$/)).toEqual(['Per person', '2,250']);
+  });
+
+  it('takes no fewer than one person', async () => {
     await openBreakdown(PARTY_NOTE);
+
+    await pressButton('Fewer people');
 
     expect(screen.getByRole('button', { name: 'Fewer people' })).toBeDisabled();
   });
@@ -109,6 +117,22 @@ describe('sharing', () => {
       'Per person (2 people): 17,400',
       'Left over: 100',
     ]);
+  });
+
+  it('leaves the split out for one person', async () => {
+    const { sharing } = await openBreakdown('Quote\nDesign 900');
+
+    await pressButtons('Fewer people', 'Share result');
+
+    expect(sharing.sharedTexts).toEqual(['Quote\nDesign: 900\nTotal: 900']);
+  });
+
+  it('says how many lines the total leaves out', async () => {
+    const { sharing } = await openBreakdown('Design 900\nrate × 2');
+
+    await pressButton('Share result');
+
+    expect(sharing.sharedTexts[0]).toContain('1 line isn’t in this total.');
   });
 
   it('sends a quantity with its unit', async () => {

@@ -27,7 +27,7 @@ export function BreakdownSheet({ title, result, onDismiss }: Props): ReactElemen
   const settings = useCalculationSettings();
   const rows = useMemo(() => buildBreakdown(result, MAX_BAR_COUNT), [result]);
   const split = useBillSplit(result);
-  const { total } = result;
+  const { total, excludedLineCount } = result;
 
   if (!total || rows.length === 0) {
     return (
@@ -40,10 +40,13 @@ export function BreakdownSheet({ title, result, onDismiss }: Props): ReactElemen
       </BottomSheet>
     );
   }
-  const message = formatBreakdownText(t, { title, rows, total, split }, settings);
+  const warning =
+    excludedLineCount > 0 ? t('breakdown.excluded', { count: excludedLineCount }) : undefined;
+  const message = formatBreakdownText(t, { title, rows, total, warning, split }, settings);
   return (
     <BottomSheet
       title={t('breakdown.title')}
+      subtitle={warning}
       titleAccessory={<AmountText amount={total} variant="display" color="accent" />}
       footer={<ShareTextButton text={message} />}
       onDismiss={onDismiss}

@@ -13,6 +13,8 @@ type Breakdown = {
   title: string;
   rows: readonly BreakdownRow[];
   total: Amount;
+  /** Says how many lines the total leaves out, if any. */
+  warning: string | undefined;
   split: BillSplitState | null;
 };
 
@@ -24,7 +26,7 @@ export function getRowLabel(t: TFunction, { kind, label, lineCount }: BreakdownR
 /** The sheet's content as a message. */
 export function formatBreakdownText(
   t: TFunction,
-  { title, rows, total, split }: Breakdown,
+  { title, rows, total, warning, split }: Breakdown,
   settings: CalculationSettings,
 ): string {
   const formatEntry = (label: string, amount: Amount, decimals = settings.decimals): string =>
@@ -35,7 +37,8 @@ export function formatBreakdownText(
     ...rows.map((row) => formatEntry(getRowLabel(t, row), row.amount)),
     formatEntry(t('breakdown.total'), total),
   ];
-  if (split) {
+  if (warning) lines.push(warning);
+  if (split && split.headCount > 1) {
     const { headCount, amountEach, surplus, decimals } = split;
     lines.push('', formatEntry(t('breakdown.eachOf', { headCount }), amountEach, decimals));
     if (Number(surplus.value) > 0) {

@@ -5,7 +5,9 @@ import { type BillSplit, listVariables, type NoteResult, splitBill } from '@/lib
 
 import { selectSplitPrecision, type SplitPrecision } from './splitPrecision';
 
-export const MIN_HEAD_COUNT = 2;
+export const MIN_HEAD_COUNT = 1;
+const DEFAULT_HEAD_COUNT = 2;
+const DIVISOR = /[÷/] *([\d.]+)/;
 const HEAD_COUNT_NAMES = ['人数', 'people'];
 
 export type BillSplitState = SplitPrecision &
@@ -16,13 +18,18 @@ export type BillSplitState = SplitPrecision &
     setStep: (step: string) => void;
   };
 
-/** The head count that the note defines, as in `人数 = 6`, or else the minimum. */
+/** The head count that the note states, as in `人数 = 6` or `合計 ÷ 6`. */
 function getInitialHeadCount(result: NoteResult): number {
   const variable = listVariables(result, result.lines.length).find(({ name }) =>
     HEAD_COUNT_NAMES.includes(name.toLowerCase()),
   );
-  const headCount = Number(variable?.amount.value);
-  return Number.isSafeInteger(headCount) ? Math.max(headCount, MIN_HEAD_COUNT) : MIN_HEAD_COUNT;
+  const dividedTotal = result.lines.find(
+    ({ kind, expression }) => kind === 'total' && DIVISOR.test(expression),
+  );
+  const headCount = Number(variable?.amount.value ?? dividedTotal?.expression.match(DIVISOR)?.[1]);
+  return Number.isSafeInteger(headCount) && headCount >= MIN_HEAD_COUNT
+    ? headCount
+    : DEFAULT_HEAD_COUNT;
 }
 
 /** Returns null unless the total of `result` is a positive number without a unit. */

@@ -21,7 +21,7 @@ it('shows the results of a topic under the current tax rate', async () => {
 
 it('inserts every line of a tapped example', async () => {
   await openGuide();
-  await selectOption('Names');
+  await selectOption('Variables');
 
   await pressButton('price = 24');
 

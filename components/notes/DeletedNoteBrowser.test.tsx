@@ -47,13 +47,13 @@ it('returns a restored note to the notes list', async () => {
   expect(getNoteCard('Lunch')).toBeOnTheScreen();
 });
 
-it('removes a note from storage when it is deleted for good', async () => {
+it('removes a note from storage when it is deleted permanently', async () => {
   const { storage } = await openDeletedNotes(
     ['Lunch', 'Trip'].map((body) => createDeletedNote(body)),
   );
 
   await pressButton(/^Lunch/);
-  await pressButton('Delete for good');
+  await pressButton('Delete forever');
   await pressButton('Delete');
 
   expect(getVisibleTexts(/^(Lunch|Trip)$/)).toEqual(['Trip']);

@@ -34,7 +34,7 @@ export function DeletedNoteSheet({ note, subtitle, onPurge, onDismiss }: Props):
       footer={
         <ButtonRow
           buttons={[
-            { label: t('deletedNotes.purge'), variant: 'secondary', onPress: onPurge },
+            { label: t('deletedNotes.purge'), variant: 'destructiveSecondary', onPress: onPurge },
             { label: t('deletedNotes.restore'), onPress: restoreAndDismiss },
           ]}
         />

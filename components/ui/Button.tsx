@@ -12,6 +12,7 @@ const COLORS_BY_VARIANT = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'accentTint', foreground: 'accent' },
   destructive: { background: 'error', foreground: 'onAccent' },
+  destructiveSecondary: { background: 'background', foreground: 'error' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 type Props = Pick<TouchableProps, 'disabled' | 'style'> & {

@@ -73,10 +73,13 @@ export function SheetSurface({
             )}
           </View>
         </GestureDetector>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, footer !== undefined && styles.aboveFooter]}
+        >
           {children}
         </ScrollView>
-        {footer !== undefined && <View style={styles.content}>{footer}</View>}
+        {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
     </View>
   );
@@ -111,6 +114,8 @@ const useStyles = defineStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
+  aboveFooter: { paddingBottom: SPACE.sm },
+  footer: { paddingTop: SPACE.sm },
   title: { maxWidth: '100%' },
   content: { gap: 10, paddingHorizontal: 20, paddingBottom: SPACE.lg },
 }));

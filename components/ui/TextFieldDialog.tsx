@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { usePalette } from '@/context/PaletteContext';
 
 import { AppText } from './AppText';
@@ -66,9 +66,12 @@ function TextFieldForm({
       ]}
       onDismiss={onDismiss}
     >
+      {/* Paper's floating label is clipped at large text sizes. */}
+      <AppText aria-hidden variant="smallLabel" color="secondaryText" style={styles.label}>
+        {label}
+      </AppText>
       <TextInput
         mode="outlined"
-        label={label}
         aria-label={label}
         value={text}
         error={isErrorShown}
@@ -90,4 +93,7 @@ function TextFieldForm({
   );
 }
 
-const styles = StyleSheet.create({ outline: { borderRadius: RADIUS.md } });
+const styles = StyleSheet.create({
+  label: { marginBottom: -SPACE.xs },
+  outline: { borderRadius: RADIUS.md },
+});

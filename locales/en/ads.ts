@@ -13,7 +13,7 @@ export const ads = {
     loadingPrice: 'Checking the price…',
     buying: 'Waiting for the store…',
     pending: 'Payment pending. Ads go away once it clears.',
-    cancelled: 'Cancelled. You weren’t charged.',
+    cancelled: 'Canceled. You weren’t charged.',
     refused: 'The store declined the purchase. Check your payment method.',
     unavailable: 'Can’t reach the store. Check your connection.',
   },

@@ -6,7 +6,7 @@ export const data = {
   },
   restore: {
     title: 'Restore from backup',
-    description: 'Adds to what is here',
+    description: 'Keeps your current notes',
     failureTitle: 'Couldn’t restore',
   },
   import: {
@@ -18,7 +18,8 @@ export const data = {
     title: 'Restore this backup?',
     added: '{{itemCount, number}} to add',
     changed: '{{itemCount, number}} to change',
-    message: 'Nothing here is deleted. Where a note differs, both versions are kept.',
+    message:
+      'Your notes and the settings you changed are kept. If a note differs, you get both versions.',
     confirm: 'Restore',
     noChangeTitle: 'Nothing to add',
     noChangeMessage: 'Everything in this backup is already on this device.',

@@ -6,9 +6,9 @@ export const deletedNotes = {
   remainingDays_other: '{{count}} days left',
   restore: 'Restore',
   restored: 'Note restored',
-  purge: 'Delete for good',
+  purge: 'Delete forever',
   purgeAll: 'Delete all',
-  purgeTitle_one: 'Delete this note for good?',
-  purgeTitle_other: 'Delete {{count}} notes for good?',
+  purgeTitle_one: 'Delete this note forever?',
+  purgeTitle_other: 'Delete {{count}} notes forever?',
   purgeMessage: 'This can’t be undone.',
 };

@@ -69,11 +69,16 @@ export const editor = {
     backspace: 'Backspace',
     newLine: 'New line',
     space: 'space',
-    /** Inserted into the note, so it must be a phrase that the engine reads. */
-    taxPhrase: '+tax',
     moreTaxPhrases: 'More tax phrases',
   },
   taxPhrases: {
+    /** Inserted into the note, so each must be a phrase that the engine reads. */
+    phrases: {
+      included: '+tax',
+      reduced: '+reduced tax',
+      removed: 'remove tax',
+      taxOnly: 'tax only',
+    },
     title: 'Tax',
     add: 'Add {{rate}} tax',
     remove: 'Remove {{rate}} tax',

@@ -19,9 +19,10 @@ people = 4
 Pizza $18 × 2
 Salad $14
 Drinks $7.50 × people
+subtotal
+Tip 18%
 total
-bill = total + 18% tip
-each = bill ÷ people`,
+Each pays total ÷ people`,
   },
   budget: {
     description: 'See what is left each month',
@@ -42,7 +43,7 @@ savings = income − fixed − everyday`,
     description: 'Scale every ingredient at once',
     body: `Recipe
 scale = 1.5
-// Pound cake, for one small tin
+// Pound cake, for one small pan
 Flour 100 g × scale
 Butter 100 g × scale
 Sugar 90 g × scale
@@ -58,8 +59,8 @@ Build rate × 30 h
 Hosting $20 × 12 months
 subtotal
 10% off
-total
-due = total +tax`,
+Tax 10%
+total`,
   },
   shifts: {
     description: 'Add up hours and pay',

@@ -9,7 +9,7 @@ export const guide = {
     basics: 'Basics',
     tax: 'Tax & discounts',
     totals: 'Totals',
-    names: 'Names',
+    names: 'Variables',
     units: 'Units',
     time: 'Time',
     exampleNotes: 'Example notes',

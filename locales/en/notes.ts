@@ -25,6 +25,7 @@ export const notes = {
   duplicate: 'Duplicate',
   duplicated: 'Note duplicated',
   deleteTitle: 'Delete this note?',
-  deleteMessage: '“{{title}}” will stay in Recently deleted, in Settings, for {{dayCount}} days.',
+  deleteMessage:
+    'You can restore “{{title}}” from Settings › Recently deleted for {{dayCount}} days.',
   deleted: 'Note deleted',
 };

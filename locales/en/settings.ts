@@ -29,7 +29,7 @@ export const settings = {
   hapticsDescription: 'On keys, copying and deleting',
   privacyTitle: 'Privacy',
   privacy:
-    'Notes are stored and calculated on this device. Kazunote sends them nowhere, and ads never see them. Your device’s own backup includes them.',
+    'Notes are stored and calculated on this device. Kazunote never sends them anywhere, and ads never see them. Your device’s own backup includes them.',
   disclaimerTitle: 'Disclaimer',
   disclaimer:
     'Results are estimates for personal memos and are not accounting, tax or legal advice.',

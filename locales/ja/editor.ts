@@ -67,10 +67,11 @@ export const editor = {
     backspace: '1文字削除',
     newLine: '改行',
     space: '空白',
-    taxPhrase: '税込',
     moreTaxPhrases: 'ほかの税計算',
   },
   taxPhrases: {
+    /** Inserted into the note, so each must be a phrase that the engine reads. */
+    phrases: { included: '税込', reduced: '軽減', removed: '税抜', taxOnly: '消費税' },
     title: '税の計算',
     add: '{{rate}}を加える',
     remove: '{{rate}}を除く',

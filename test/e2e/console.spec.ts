@@ -12,8 +12,9 @@ test('logs no warning or error through the tabs, the editor, a sheet, a dialog a
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
 
   await openApp();
-  for (const name of ['Templates', 'Settings', 'Notes'])
+  for (const name of ['Templates', 'Settings', 'Notes']) {
     await page.getByRole('tab', { name }).click();
+  }
   await pressButton('New note');
   await pressButton('Blank');
   await page.getByLabel('Note text').fill('Lunch 1,200 × 3');

@@ -56,8 +56,25 @@ test('failed load', async ({ page, openApp, captureScreen, t }) => {
   await openApp();
   await page.getByText(t('notes.loadFailed')).waitFor();
   await captureScreen('notes-load-failure');
+  await openApp('/note/sample-note-0');
+  await captureScreen('editor-load-failure');
   await openApp('/new-note');
   await captureScreen('template-picker-load-failure');
+});
+
+test('pending load', async ({ page, openApp, captureScreen }) => {
+  await openApp('/?samples');
+  await page.waitForFunction(() => localStorage.getItem('kazunote:note:sample-note-0'));
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key.includes(':note:') ? new Promise(() => {}) : getItem.call(this, key);
+    };
+  });
+  await openApp();
+  await captureScreen('notes-loading');
+  await openApp('/note/sample-note-0');
+  await captureScreen('editor-loading');
 });
 
 test('failed write', async ({ page, openApp, captureScreen, t }) => {

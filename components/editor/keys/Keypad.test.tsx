@@ -90,5 +90,5 @@ it('offers the other tax phrases on a long press', async () => {
   await renderKeypad('3300');
   await longPressButton('+tax');
   await pressButton(/Remove 10% tax/);
-  expect(getNoteText()).toBe('3300 税抜');
+  expect(getNoteText()).toBe('3300 remove tax');
 });

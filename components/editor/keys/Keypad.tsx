@@ -42,11 +42,11 @@ export const Keypad = memo(function Keypad({ editor }: { editor: EditorStore }) 
           <Key
             isWord
             hasAlternatives
-            text={t('editor.keys.taxPhrase')}
+            text={t('editor.taxPhrases.phrases.included')}
             accessibilityActions={[{ name: 'longpress', label: t('editor.keys.moreTaxPhrases') }]}
             onAccessibilityAction={() => setIsTaxPanelOpen(true)}
             onLongPress={() => setIsTaxPanelOpen(true)}
-            onPress={() => insertWord(t('editor.keys.taxPhrase'))}
+            onPress={() => insertWord(t('editor.taxPhrases.phrases.included'))}
           />
           {['1', '2', '3'].map(renderDigit)}
           {renderKey('+', { label: t('editor.keys.plus') })}

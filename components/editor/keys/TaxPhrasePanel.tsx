@@ -15,10 +15,10 @@ import { formatPercent } from '@/lib/engine';
 import { KEY_MARGIN } from './Key';
 
 const TAX_PHRASES = [
-  { phrase: '税込', operation: 'add', rateName: 'taxRate' },
-  { phrase: '軽減', operation: 'add', rateName: 'reducedTaxRate' },
-  { phrase: '税抜', operation: 'remove', rateName: 'taxRate' },
-  { phrase: '消費税', operation: 'amount', rateName: 'taxRate' },
+  { name: 'included', operation: 'add', rateName: 'taxRate' },
+  { name: 'reduced', operation: 'add', rateName: 'reducedTaxRate' },
+  { name: 'removed', operation: 'remove', rateName: 'taxRate' },
+  { name: 'taxOnly', operation: 'amount', rateName: 'taxRate' },
 ] as const;
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
@@ -48,11 +48,15 @@ export function TaxPhrasePanel({ onSelect, onDismiss }: Props): ReactElement {
         <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
       </View>
       <View style={styles.grid}>
-        {TAX_PHRASES.map(({ phrase, operation, rateName }) => (
-          <Touchable key={phrase} onPress={() => selectPhrase(phrase)} style={styles.target}>
+        {TAX_PHRASES.map(({ name, operation, rateName }) => (
+          <Touchable
+            key={name}
+            onPress={() => selectPhrase(t(`editor.taxPhrases.phrases.${name}`))}
+            style={styles.target}
+          >
             <View style={styles.face}>
               <AppText variant="headline" color="accent" {...TEXT_PROPS}>
-                {phrase}
+                {t(`editor.taxPhrases.phrases.${name}`)}
               </AppText>
               <AppText variant="detail" color="secondaryText" {...TEXT_PROPS}>
                 {t(`editor.taxPhrases.${operation}`, { rate: formatPercent(settings[rateName]) })}

@@ -37,8 +37,9 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   if (PRICE_TRAILING_WORDS.has(nextText) || (!isSmall && !isEnglishWord(tokens[index + 1]))) {
     return wordsBefore.length > 1 && wordCount > MAX_LONG_LABEL_WORD_COUNT;
   }
-  if (line.isFirstLine && (isInteger(tokens[index], 1) || isYear(tokens[index])) && wordCount > 1)
+  if (line.isFirstLine && (isInteger(tokens[index], 1) || isYear(tokens[index])) && wordCount > 1) {
     return true;
+  }
   if (wordsBefore.length <= 1 && wordsAfter.length === 1 && previousText !== ',') return false;
   // Client Studio 54 Dental, Quote for a 2016 Civic.
   const nameWord = isYear(tokens[index]) ? wordsAfter[0] : tokens[index - 1];
