@@ -72,6 +72,7 @@ describe('quantities', () => {
   it.each([
     ['3/4 cup sugar', '0.75 cup'],
     ['1½ cups', '1.5 cup'],
+    ['2 1/4 cups flour', '2.25 cup'],
   ])('binds a fraction to its unit: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });

@@ -42,7 +42,7 @@ describe('a diagnostic', () => {
     [['500 g', '1 kg', '合計'], '合計 to kg'],
     [['(1 + 2'], '(1 + 2)'],
     [['2(3+4)'], '2 × (3+4)'],
-    [['flour 2 1/2 cups'], 'flour 2 and 1/2 cups'],
+    [['flour 2 1/2'], 'flour 2 and 1/2'],
   ])('offers the obvious fix for %j', (lines, expected) => {
     expect(getLastLine(...lines).diagnostic.fixedText).toBe(expected);
   });

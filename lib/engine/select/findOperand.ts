@@ -59,7 +59,9 @@ function isJuxtaposedName({ words, previous, right }: WordSequence, tokenCount: 
 
 /** The パン of "198 + パン 150" is a label. The 3set of "80枚×3set 398円" is a factor. */
 function isLabel({ words, previous, right, precedesPhrase }: WordSequence): boolean {
-  if (isMultiplicative(previous) && isDigit(words[0].text, 0)) return false;
+  const isJoined =
+    isMultiplicative(previous) || (previous?.kind === 'minus' && areAdjacent(previous, words[0]));
+  if (isJoined && isDigit(words[0].text, 0)) return false;
   return (startsOperand(right) || isSign(right)) && !isWordLike(right) && !precedesPhrase;
 }
 

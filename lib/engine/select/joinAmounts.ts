@@ -1,6 +1,6 @@
 import { createToken, type LineContext, type Token } from '../tokenize/token';
 import { addValues } from '../values/arithmetic';
-import type { Value } from '../values/value';
+import { copyValue, type Value } from '../values/value';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 import { areAdjacent, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
@@ -31,6 +31,18 @@ function joinQuantities(tokens: Token[]): Join | null {
     part = tokenCount < tokens.length ? readSubunit(part.unit, tokens[tokenCount]) : null;
   }
   return tokenCount > 1 ? { kind: 'amount', value, tokenCount } : null;
+}
+
+/** 1 1/2 cups. Without a unit, 2 1/2 could be a count and a date. */
+function joinMixedNumber([whole, fraction]: Token[]): Join | null {
+  if (!isInteger(whole, 2) || !fraction.value?.unit || !/^\d+\/\d+ ?[a-z]/.test(fraction.text)) {
+    return null;
+  }
+  return {
+    kind: 'amount',
+    value: copyValue(fraction.value, fraction.value.amount.plus(whole.text)),
+    tokenCount: 2,
+  };
 }
 
 /** 2〜3個, 2、3滴, 10-15 min, 大さじ1〜2, won 7-4 today. */
@@ -73,6 +85,7 @@ export function joinAmounts(line: LineContext, tokens: Token[]): void {
     const lookaheadTokens = tokens.slice(index, index + MAX_JOINED_TOKEN_COUNT);
     const join =
       joinQuantities(lookaheadTokens) ??
+      joinMixedNumber(lookaheadTokens) ??
       joinRange(lookaheadTokens) ??
       joinRoundingStep(lookaheadTokens);
     if (!join) continue;

@@ -1,7 +1,10 @@
+import { isUpperCaseAt, type NormalizedLine } from '../normalize';
 import { setKind, type Token } from '../tokenize/token';
+import { negateValue } from '../values/arithmetic';
 
 import {
   areAdjacent,
+  endsInCents,
   findArithmeticNeighbor,
   isAmount,
   isEnglishWord,
@@ -42,17 +45,28 @@ function markSpacedDash(tokens: Token[], index: number): void {
   }
 }
 
+function markAttachedDash(line: NormalizedLine, tokens: Token[], index: number): void {
+  const [number, dash, next] = tokens.slice(index - 1, index + 2);
+  // A receipt prints a credit as "COUPON 2.00-".
+  if (!next && dash.text === '-' && endsInCents(number) && number.value && isUpperCaseAt(line, 1)) {
+    number.value = negateValue(number.value);
+    setKind(dash, 'punctuation');
+    return;
+  }
+  // "365+ glasses $9" starts with a name.
+  const precedesLabel = next?.kind === 'word' && isEnglishWord(next) && !areAdjacent(dash, next);
+  if (!isInteger(number) || !precedesLabel || !tokens.slice(index).some(isAmount)) return;
+  setKind(number, 'literal');
+  setKind(dash, 'punctuation');
+}
+
 /** After a number that is part of the label, the + or - at `index` is not an operator: 牛乳 1L - 228円. */
-export function markDashAfterNumber(tokens: Token[], index: number): void {
+export function markDashAfterNumber(line: NormalizedLine, tokens: Token[], index: number): void {
   const [number, dash, next] = tokens.slice(index - 1, index + 2);
   if (findArithmeticNeighbor(tokens, index - 1, -1)?.syntaxRole === 'infix') return;
 
   if (areAdjacent(number, dash) && dash.kind !== 'negative') {
-    // "365+ glasses $9" starts with a name.
-    const precedesLabel = next?.kind === 'word' && isEnglishWord(next) && !areAdjacent(dash, next);
-    if (!isInteger(number) || !precedesLabel || !tokens.slice(index).some(isAmount)) return;
-    setKind(number, 'literal');
-    setKind(dash, 'punctuation');
+    markAttachedDash(line, tokens, index);
   } else if (dash.kind !== 'plus' && areAdjacent(dash, next)) {
     if (!isItemDetail(tokens, index - 1) || !isPrice(next)) return;
     setKind(number, 'literal');

@@ -77,7 +77,7 @@ function markDash(line: LineContext, tokens: Token[], index: number): void {
   const previous = tokens[index - 1];
   if (dash.kind === 'negative' && !isAmount(tokens[index + 1])) setKind(dash, 'punctuation');
   else if (previous?.kind === 'amount' || previous?.kind === 'count') {
-    markDashAfterNumber(tokens, index);
+    markDashAfterNumber(line, tokens, index);
   } else if (previous?.kind === 'word' && dash.kind !== 'negative') {
     markDashAfterWord(line, tokens, index);
   } else if (previous?.syntaxRole === 'text') markDashAfterText(tokens, index);

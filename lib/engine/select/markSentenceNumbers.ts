@@ -20,7 +20,8 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   const wordsAfter = tokens.slice(index + 1).filter(isEnglishWord);
   const previousText = tokens[index - 1]?.text;
   const isSmall = Number(tokens[index].text) <= MAX_SMALL_NUMBER;
-  if (isSmall && COUNT_LEADING_WORDS.has(previousText)) return true;
+  // In "corn 6 for 4" the second number is the price.
+  if (isSmall && COUNT_LEADING_WORDS.has(previousText)) return !isInteger(tokens[index - 2], 1);
   if (['at', 'to'].includes(previousText) && wordsBefore.some(({ text }) => OVEN_WORDS.has(text))) {
     return true;
   }

@@ -119,6 +119,9 @@ describe('text that holds digits', () => {
     ['Piano lesson 45', '45'],
     ['Uber 12 home', '12'],
     ['Food 800ish', '800'],
+    ['歯医者で1840払った', '1,840'],
+    ['15分煮る', '15 min'],
+    ['Book 42.99 second hand', '42.99'],
     ['Groceries 85 Trader Joes', '85'],
     ['約500くらい', '500'],
   ])('keeps an amount among words: %s', (line, expected) => {
@@ -171,6 +174,7 @@ describe('text that holds digits', () => {
 
   it.each([
     ['Refund: -$20', '-20'],
+    ['COUPON 2.00-', '-2'],
     ['Deposit 6/30 -400.00', '-400'],
     ['Day 2: Refund -45', '-45'],
     ['Eggs (12) -4.50', '-4.5'],

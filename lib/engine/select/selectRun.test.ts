@@ -15,6 +15,7 @@ describe('expression selection', () => {
   it.each([
     ['ビール×3 1500', '1,500'],
     ['2x Latte $9.00', '9'],
+    ['2 pad thai 31', '31'],
     ['2% milk 3.79', '3.79'],
     ['BEEF 85/15 7.86', '7.86'],
     ['Photo 8x10 12.99', '12.99'],
@@ -24,6 +25,8 @@ describe('expression selection', () => {
 
   it.each([
     ['RTX 4060 Ti $380', '380'],
+    ['Cassette 11-34T €26.90', '26.9'],
+    ['封筒 長3 9800', '9,800'],
     ['ゲルペン0.38 黒 120円', '120'],
     ['タイヤ 155/65R14 6,000円×4本', '24,000'],
   ])('accepts a number inside a product name: %s', (line, expected) => {
@@ -52,7 +55,7 @@ describe('expression selection', () => {
     '5 ft 10',
     '大さじ1 1/2',
     '4時間30',
-    '1 1/2 cups',
+    '1 1/2',
   ])('refuses a number typed in pieces: %s', (line) => {
     expect(getResultText(line)).toBe('?syntax');
   });

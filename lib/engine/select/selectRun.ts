@@ -8,7 +8,9 @@ import { isMonthAndDay } from './markDates';
 import { hasWordBefore, type Run, splitRuns } from './splitRuns';
 import {
   getSpan,
+  areAdjacent,
   endsInCents,
+  isEnglishWord,
   isInteger,
   isMoney,
   isPercent,
@@ -35,6 +37,15 @@ function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
   return hasOnlyIntegers && !isOwnItem && endsInCents(nextRun.tokens[0]);
 }
 
+/** The 2 of "2 pad thai 31" and the 3 of "長3 9800" belong to the label. */
+function isLabelNumber({ tokens, textBefore }: Run, nextRun: Run): boolean {
+  if (tokens.length > 1) return false;
+  if (textBefore.some((token) => token.kind === 'word')) {
+    return isInteger(tokens[0], 1) && areAdjacent(textBefore.at(-1), tokens[0]);
+  }
+  return isInteger(tokens[0], 2) && nextRun.textBefore.filter(isEnglishWord).length > 1;
+}
+
 /** A run that describes the item when the line has another: a date, a code, 2% milk, 2人+1人. */
 function isDetail(run: Run, nextRun: Run | undefined): boolean {
   const { tokens } = run;
@@ -44,7 +55,10 @@ function isDetail(run: Run, nextRun: Run | undefined): boolean {
     operands.every((token) => token.kind === 'count') ||
     tokens.every((token) => isInteger(token) && token.text.length >= MIN_PRODUCT_CODE_LENGTH) ||
     (nextRun !== undefined &&
-      (isSize(run) || isLabelPercent(run, nextRun) || precedesReceiptPrice(run, nextRun)))
+      (isSize(run) ||
+        isLabelNumber(run, nextRun) ||
+        isLabelPercent(run, nextRun) ||
+        precedesReceiptPrice(run, nextRun)))
   );
 }
 

@@ -1,10 +1,20 @@
 import { isLoneX } from '../vocabulary/spellingTable';
 import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
 
-import { isDigit, isLatinLetter, JAPANESE_LETTERS, NAME, skipPattern } from './characters';
+import {
+  isDigit,
+  isHiragana,
+  isLatinLetter,
+  JAPANESE_LETTERS,
+  NAME,
+  skipPattern,
+} from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { getWordKind, isWordEnd, matchKeyword } from './matchKeyword';
 import { createToken, type LineContext, type Token } from './token';
+
+const JAPANESE_VERB = /^[一-鿿]{1,2}[ぁ-ゖ]{0,2}[うくすむるただ]$/;
+const MIN_SENTENCE_AMOUNT = 100;
 
 /** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
 export function endsAmount(text: string, index: number): boolean {
@@ -17,6 +27,15 @@ function isOrdinal(suffix: string): boolean {
   return (
     ORDINAL_SUFFIXES.some((ordinal) => suffix.startsWith(ordinal)) ||
     ORDINAL_INFIXES.some((ordinal) => suffix.includes(ordinal))
+  );
+}
+
+/** A particle or a verb is no counter: 60万らしい, 1840払った, 15分煮る. */
+function continuesSentence({ value }: Token, letters: string): boolean {
+  if (value?.unit) return value.unit.dimension === 'time' && JAPANESE_VERB.test(letters);
+  return (
+    Boolean(value?.amount.gte(MIN_SENTENCE_AMOUNT)) &&
+    (isHiragana(letters, 0) || JAPANESE_VERB.test(letters))
   );
 }
 
@@ -50,6 +69,7 @@ export function readAttachedWord(line: LineContext, number: Token, numeralEnd: n
   if (end === number.end) {
     return number.value?.isPercent ? number : readLatinIdentifier(line, number);
   }
+  if (!isCount && continuesSentence(number, text.slice(number.end, end))) return number;
   // In パン150牛乳200 the letters are the next label.
   if (!isCount && numeralEnd - number.start > 1 && isDigit(text, end)) return number;
   return {

@@ -27,7 +27,8 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   if (isLatinLetter(text, end + 1) && text[end] === '-') {
     return findIdentifierEnd(line, start, end) === end;
   }
-  if (spelling !== 'in' || text[start - 1] !== ' ') return true;
+  // 20 in cash, 15 second hand
+  if ((spelling !== 'in' && spelling !== 'second') || text[start - 1] !== ' ') return true;
   const nextStart = skipSpaces(text, end);
   if (isDigit(text, nextStart)) return false;
   return (

@@ -60,7 +60,7 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['function', 'sqrt, abs, round, floor, ceil, half of'],
   // Listed so that log(100) + 1 is an error, and not a label followed by 101.
   ['function', 'sin, cos, tan, log, ln, exp, pow, mod, max, min, sum, avg, cbrt, trunc'],
-  ['word', 'で, に, を, と, and, 端数, 小数点以下, 円未満'],
+  ['word', 'で, に, を, と, and, w/, w/o, 端数, 小数点以下, 円未満'],
 ]);
 
 export const SUM_KIND_BY_WORD = new Map(

@@ -58,7 +58,7 @@ export const ORDINAL_SUFFIXES = splitWords('次会, 番, 号, 階, 位, 月, 年
 /** A number whose suffix contains one of these is part of a word: 2日目, 1人あたり. */
 export const ORDINAL_INFIXES = splitWords('目, あたり, 当たり, 当り');
 
-/** Words after which "in" is the unit. Before any other word it is a preposition. */
+/** Words before which "in" is the unit. Before any other word it is a preposition. */
 export const WORDS_AFTER_INCHES = createSpellingTable([
   [null, 'to, in, x, by, wide, long, tall, deep, high, thick'],
 ]);
