@@ -181,6 +181,7 @@ function parseChain(cursor: TokenCursor): Expression {
 
 export function parseExpression(tokens: Token[]): Expression {
   const cursor = new TokenCursor(tokens);
+  if (tokens.length === 1) return parsePrimary(cursor);
   const expression = parseChain(cursor);
   if (cursor.next) throw createUnexpectedTokenError(cursor.next, cursor.peekToken(-1));
   return expression;

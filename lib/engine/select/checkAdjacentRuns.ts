@@ -13,11 +13,12 @@ const SMALL_INTEGER_ENDING = /(?:^|[^\d.,$€£¥])\d{1,2}$/;
 const LEADING_ZERO = /^0\d/;
 
 /** 2(3+4), (1+2)3, 2a. */
-function isImplicitProduct(last: Token, first: Token): boolean {
+function isImplicitProduct(leftTokens: Token[], first: Token): boolean {
+  const last = leftTokens[leftTokens.length - 1];
   if (last.kind === 'close') return true;
   return first.syntaxRole === 'prefix'
     ? !isQuantity(last)
-    : first.kind === 'name' && isInteger(last);
+    : first.kind === 'name' && leftTokens.length === 1 && isInteger(last);
 }
 
 /** 1、200円, 1 000円, 3万 5000円, 5 ft 10, 4時間30, 1000〜2000円. */
@@ -52,7 +53,7 @@ export function checkAdjacentRuns(left: Run, right: Run): void {
   ) {
     throw new LineError('mixedFraction', spans, { fix: { ...gap, replacement: ' and ' } });
   }
-  if (separator === '' && isImplicitProduct(last, first)) {
+  if (separator === '' && isImplicitProduct(left.tokens, first)) {
     throw new LineError('missingOperator', spans, { fix: { ...gap, replacement: ' × ' } });
   }
   if (isOneNumber(last, separator, first)) throw new LineError('multipleAmounts', spans);

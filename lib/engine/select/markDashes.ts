@@ -52,7 +52,11 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
     }
   } else if (isAmount(next) && isDiscount) {
     setKind(dash, sign);
-  } else if (isAmount(next) && areAdjacent(word, dash) && dash.text !== '−') {
+  } else if (
+    (isAmount(next) || next?.text === '-') &&
+    areAdjacent(word, dash) &&
+    dash.text !== '−'
+  ) {
     // Disney+ 990
     setKind(dash, 'punctuation');
   } else if (isMoney(next) && dash.text === '-') {

@@ -33,6 +33,7 @@ describe('text that holds digits', () => {
     'March 15, 2027',
     'June 11-13',
     '納期 2/4',
+    'Pay by 21/11',
     'Pay period 9/6 - 9/12',
   ])('ignores dates: %s', (line) => {
     expect(getResultText(line)).toBe('');
@@ -167,6 +168,8 @@ describe('text that holds digits', () => {
 
   it.each([
     ['Rice - $6.49', '6.49'],
+    ['Gift (age 7) - robot $22', '22'],
+    ['Disney+ - $13.99', '13.99'],
     ['牛乳 1L - 228円', '228'],
   ])('reads a spaced dash before money as a separator: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);

@@ -40,7 +40,7 @@ describe('expression selection', () => {
     },
   );
 
-  it.each(['卵 240 パン 150円', '卵240パン150', 'bread 3 milk $2'])(
+  it.each(['卵 240 パン 150円', '卵240パン150', 'bread 3 milk $2', 'Forever 21 refund +$30'])(
     'refuses two items: %s',
     (line) => {
       expect(getResultText(line)).toBe('?syntax');

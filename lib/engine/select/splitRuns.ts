@@ -1,12 +1,31 @@
 import type { Token } from '../tokenize/token';
 
-import { endsOperand, isAdjustment, startsOperand } from './tokenQueries';
+import {
+  endsOperand,
+  isAdjustment,
+  isInteger,
+  isMoney,
+  isSign,
+  type Neighbor,
+  startsOperand,
+} from './tokenQueries';
 
 /** Consecutive tokens of arithmetic, and the text that directly precedes them. */
 export type Run = { tokens: Token[]; textBefore: Token[] };
 
 export function hasWordBefore(run: Run): boolean {
   return run.textBefore.some((token) => token.kind === 'word');
+}
+
+/** A sign starts an amount of its own after = or after a name with a number: Forever 21 refund +$30. */
+function startsAmount(tokens: Token[], index: number, previous: Neighbor): boolean {
+  const followsName = isInteger(previous, 2) && tokens[index - 1].kind === 'word';
+  const isSignedMoney = isSign(tokens[index]) && isMoney(tokens[index + 1]);
+  return (
+    startsOperand(tokens[index]) ||
+    tokens[index - 1].kind === 'equals' ||
+    (followsName && isSignedMoney)
+  );
 }
 
 /** The 30% of "3,000円 30%オフ" and the 500 of "20% off 500" continue their run. */
@@ -40,9 +59,7 @@ export function splitRuns(tokens: Token[]): Run[] {
       return;
     }
     const meetsOperand =
-      depth <= 0 &&
-      endsOperand(previous) &&
-      (startsOperand(token) || tokens[index - 1].kind === 'equals');
+      depth <= 0 && endsOperand(previous) && startsAmount(tokens, index, previous);
     if (!previous || (meetsOperand && !continuesRun(tokens, index))) {
       runs.push({ tokens: [], textBefore });
     }

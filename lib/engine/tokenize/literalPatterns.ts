@@ -47,6 +47,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
 export const LITERAL_AT_LETTER = compileAlternatives({
   url: '(?:https?://|www\\.)[^ ]*|[\\w.-]{1,64}\\.(?:com|org|net|jp)/[^ ]*',
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
+  dayAndMonth: `(?:by|on|due|until) ${DAY}/${MONTH}${NUMBER_END}`,
   schoolGrade: '[小中高][1-6](?![\\d/.,万千百円])',
   serialNumber: 'no\\. ?\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
