@@ -23,8 +23,9 @@ function roundForDisplay(value: string, decimals: number): string {
 
 function groupDigits(value: string): string {
   const pointIndex = value.indexOf('.');
-  const firstDigitIndex = value[0] === '-' ? 1 : 0;
   let end = pointIndex < 0 ? value.length : pointIndex;
+  if (end <= GROUP_SIZE) return value;
+  const firstDigitIndex = value[0] === '-' ? 1 : 0;
   let grouped = value.slice(end);
   for (; end - firstDigitIndex > GROUP_SIZE; end -= GROUP_SIZE) {
     grouped = `,${value.slice(end - GROUP_SIZE, end)}${grouped}`;

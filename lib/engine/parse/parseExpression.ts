@@ -101,7 +101,8 @@ function parsePower(cursor: TokenCursor): Expression {
 }
 
 function parseUnary(cursor: TokenCursor): Expression {
-  const sign = cursor.next && ADDITIVE_OPERATORS[cursor.next.kind];
+  const sign =
+    cursor.next && cursor.next.syntaxRole !== 'operand' && ADDITIVE_OPERATORS[cursor.next.kind];
   if (!sign) return parsePower(cursor);
   const token = cursor.takeToken();
   const operand = cursor.parseNested(parseUnary);

@@ -31,7 +31,7 @@ export function matchPattern(pattern: RegExp, text: string, index: number): RegE
 
 export function skipSpaces(text: string, index: number): number {
   let end = index;
-  while (text[end] === ' ') end++;
+  while (end < text.length && text[end] === ' ') end++;
   return end;
 }
 

@@ -49,7 +49,7 @@ function readAtOperator(
 ): Token {
   const { text } = line;
   // Before a space, only a slash can start anything longer: a rate.
-  const isAlone = text[start + 1] === ' ' && kind !== 'divide';
+  const isAlone = text[start + 1] === ' ' && (kind !== 'divide' || isDigit(text, start + 2));
   const phrase = isAlone
     ? null
     : (readLiteral(LITERAL_AT_SYMBOL, text, start) ?? readUnitPhrase(line, start, previous));

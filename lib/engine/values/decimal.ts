@@ -22,9 +22,6 @@ export const ONE = new ExactDecimal(1);
 export const ONE_HALF = new ExactDecimal('0.5');
 export const ONE_HUNDREDTH = new ExactDecimal('0.01');
 
-/** Counts and percentages, shared by all lines. */
-const SMALL_INTEGERS = Array.from({ length: 101 }, (_, integer) => new ExactDecimal(integer));
-
 const ROUNDING_MODES = {
   down: Decimal.ROUND_DOWN,
   halfUp: Decimal.ROUND_HALF_UP,
@@ -37,9 +34,8 @@ export type RoundingMode = TaxRounding | 'floor' | 'ceil';
 
 /** `digits` is unsigned. decimal.js builds a small integer several times faster than it parses one. */
 export function parseDecimal(digits: string): Decimal {
-  if (digits.length > 7 || digits.includes('.')) return new ExactDecimal(digits);
-  const integer = Number(digits);
-  return integer < SMALL_INTEGERS.length ? SMALL_INTEGERS[integer] : new ExactDecimal(integer);
+  const isSmallInteger = digits.length <= 7 && !digits.includes('.');
+  return new ExactDecimal(isSmallInteger ? Number(digits) : digits);
 }
 
 export function isTooLarge(amount: Decimal): boolean {
