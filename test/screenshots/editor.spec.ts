@@ -23,7 +23,7 @@ test('keypad and suggestions', async ({ editor, openApp, captureScreen, t }) => 
   await editor.pressButtons(t('editor.keys.showKeypad'), t('editor.keys.newLine'));
   await editor.pressButtons(t('editor.keys.total'), t('editor.keys.divide'));
   await captureScreen('editor-keypad');
-  await editor.longPress(editor.getButton(t('editor.keys.taxPhrase')));
+  await editor.longPress(editor.getButton(t('editor.taxPhrases.phrases.included')));
   await editor.results.last().tap();
   await captureScreen('editor-tax-phrases-and-toast');
 });
