@@ -7,6 +7,6 @@ export const deletedNotes = {
   restored: 'ノートを復元しました',
   purge: '完全に削除',
   purgeAll: 'すべて削除',
-  purgeTitle_other: '{{count}}件のノートを完全に削除しますか？',
+  purgeTitle_other: '{{count}}件を完全に削除しますか？',
   purgeMessage: 'この操作は取り消せません。',
 };
