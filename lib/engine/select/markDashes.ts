@@ -13,6 +13,9 @@ import {
   startsOperand,
 } from './tokenQueries';
 
+/** Bounds the text searched before each dash, which keeps a long line linear. */
+const MAX_LABEL_LENGTH = 100;
+
 function getSignKind(dash: Token): TokenKind {
   return dash.kind === 'plus' ? 'positive' : 'negative';
 }
@@ -41,7 +44,9 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
   const [word, dash, next] = tokens.slice(index - 1, index + 2);
   const bindingKind = line.getBindingKind(word.text);
   if (bindingKind === 'forward' || isRightOperand(line, tokens, index - 1)) return;
-  const isDiscount = isNegativeLabel(line.text.slice(0, dash.start));
+  const isDiscount =
+    isAmount(next) &&
+    isNegativeLabel(line.text.slice(Math.max(0, dash.start - MAX_LABEL_LENGTH), dash.start));
   const sign = getSignKind(dash);
 
   if (areAdjacent(dash, next)) {

@@ -9,6 +9,7 @@ import {
   IDENTIFIER_WORDS,
   OPENING_HOURS_WORDS,
   ORDINAL_WORDS,
+  PURCHASABLE_WORDS,
   ROOM_WORDS,
   YEAR_LEADING_WORDS,
 } from '../vocabulary/contextWords';
@@ -54,13 +55,15 @@ function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): 
 function isIndex(line: LineContext, tokens: Token[], index: number, word: Token): boolean {
   const number = tokens[index];
   if (YEAR_LEADING_WORDS.has(word.text) && isYear(number)) return true;
+  const isLastToken = index === tokens.length - 1;
   const endsLongLabel =
-    word === tokens[index - 1] && tokens[index - 2]?.kind === 'word' && index === tokens.length - 1;
+    word === tokens[index - 1] && tokens[index - 2]?.kind === 'word' && isLastToken;
   if (line.isFirstLine && endsLongLabel && areAdjacent(word, number)) return isInteger(number, 2);
   // The last word of a longer label does not hide a price: Piano lesson 45.
   if (!line.isFirstLine && endsLongLabel && isEnglishWord(word) && !isInteger(number, 1)) {
     return false;
   }
+  if (isLastToken && PURCHASABLE_WORDS.has(word.text) && !isInteger(number, 1)) return false;
   if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
   return ORDINAL_WORDS.has(word.text) && isInteger(number, 2);
 }

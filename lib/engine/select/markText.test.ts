@@ -118,6 +118,7 @@ describe('text that holds digits', () => {
     ['Paid 50 for gas', '50'],
     ['Rent 1200 due Friday', '1,200'],
     ['Piano lesson 45', '45'],
+    ['Item 50', '50'],
     ['Uber 12 home', '12'],
     ['Food 800ish', '800'],
     ['歯医者で1840払った', '1,840'],

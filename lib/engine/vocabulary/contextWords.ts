@@ -37,6 +37,11 @@ export const ORDINAL_WORDS =
   table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
   makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, turns, aged, term, period, quarter, hwy, highway, flat, unit, bin, block, building, 担当, 第, その, レジ, テーブル`);
 
+/** Ordinal words that are also things to pay for, so two digits that end the line are a price. */
+export const PURCHASABLE_WORDS = createWordSet(
+  'item, lesson, night, seat, part, court, pitch, bin',
+);
+
 export const YEAR_LEADING_WORDS = createWordSet(
   'expires, in, the, her, his, my, our, since, until, year, fy, spring, summer, fall, autumn, winter',
 );
