@@ -1,6 +1,4 @@
-import { type Amount, COMPLETION_WORDS, type LineResult } from '@/lib/engine';
-
-type NamedAmount = { name: string; amount: Amount };
+import { type Amount, COMPLETION_WORDS, type LineResult, type Variable } from '@/lib/engine';
 
 type Candidate = { text: string; kind: 'variable' | 'keyword' | 'unit'; amount?: Amount };
 
@@ -52,7 +50,7 @@ function listCompletions(candidates: Candidate[], context: string, prefix: strin
  */
 export function listSuggestions(
   textBeforeCaret: string,
-  variables: readonly NamedAmount[],
+  variables: readonly Variable[],
 ): Suggestion[] {
   const context = textBeforeCaret.slice(-CONTEXT_LENGTH);
   const variableCandidates = variables.map(({ name, amount }): Candidate => ({
@@ -71,7 +69,7 @@ export function listSuggestions(
 }
 
 /** Whether `line` fails only because it ends early: after an operator, or inside a variable's name. */
-export function isUnfinishedLine(line: LineResult, variables: readonly NamedAmount[]): boolean {
+export function isUnfinishedLine(line: LineResult, variables: readonly Variable[]): boolean {
   if (!line.diagnostic) return false;
   if (line.diagnostic.isIncomplete) return true;
   return (

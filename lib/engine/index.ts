@@ -7,7 +7,7 @@ export { formatPercent, parsePercent } from './percent';
 export { type BreakdownRow, buildBreakdown } from './queries/breakdown';
 export { COMPLETION_WORDS } from './queries/completions';
 export { getLineHighlights } from './queries/highlights';
-export { getReferenceName, listVariables } from './queries/names';
+export { getReferenceName, listVariables, type Variable } from './queries/names';
 export { type BillSplit, splitBill } from './queries/splitBill';
 export { splitLines } from './splitLines';
 export type * from './types';
@@ -20,7 +20,7 @@ export const DEFAULT_CALCULATION_SETTINGS: CalculationSettings = {
   thousandsSeparator: true,
 };
 
-/** Starts an evaluation that the caller runs in slices with `advance`. */
+/** Starts an evaluation that the caller runs in slices with `processLines`. */
 export function startEvaluation(
   body: string,
   settings: CalculationSettings,
@@ -37,6 +37,6 @@ export function evaluateNote(
 ): NoteResult {
   const evaluation = startEvaluation(body, settings, previousResult);
   let result: NoteResult | null = null;
-  while (!result) result = evaluation.advance(Infinity);
+  while (!result) result = evaluation.processLines(Infinity);
   return result;
 }

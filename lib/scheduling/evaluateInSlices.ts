@@ -32,7 +32,7 @@ export async function evaluateInSlices(
   const slicer = createTimeSlicer();
   const evaluation = startEvaluation(body, settings, previousResult);
   while (!signal?.aborted) {
-    const result = evaluation.advance(LINES_PER_STEP);
+    const result = evaluation.processLines(LINES_PER_STEP);
     if (result) return result;
     if (slicer.isSliceExpired()) {
       onProgress?.(evaluation.getProgress());

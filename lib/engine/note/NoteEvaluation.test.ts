@@ -46,6 +46,6 @@ it('gives the same result in slices', () => {
   const body = '値引 -50\n100\n合計\n値引 = 1';
   const evaluation = startEvaluation(body, SETTINGS);
   let result = null;
-  while (!result) result = evaluation.advance(1);
+  while (!result) result = evaluation.processLines(1);
   expect(result).toEqual(evaluateNote(body, SETTINGS));
 });

@@ -59,7 +59,7 @@ export class NoteEvaluation {
   }
 
   /** Processes up to `lineCount` lines. Returns the result once the whole note is evaluated. */
-  advance(lineCount: number): NoteResult | null {
+  processLines(lineCount: number): NoteResult | null {
     const scanCount = Math.min(lineCount, this.lines.length - this.scannedLineCount);
     this.scanLines(this.scannedLineCount + scanCount);
     this.evaluateLines(Math.min(this.records.length + lineCount - scanCount, this.lines.length));

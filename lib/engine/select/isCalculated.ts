@@ -8,7 +8,7 @@ import {
   type Neighbor,
 } from './tokenQueries';
 
-/** The slash of "w/ the 5" joins words, and the dash of "Day 2 - $45" is a separator. */
+/** The slash of "tea/coffee 5" joins words, and the dash of "Day 2 - $45" is a separator. */
 function isOperation(tokens: Token[], operator: Neighbor, number: Token): boolean {
   if (!operator || operator.syntaxRole === 'operand') return false;
   if (operator.syntaxRole === 'prefix') return operator.start < number.start;

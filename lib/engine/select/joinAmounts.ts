@@ -10,7 +10,7 @@ const ROUND_YEN = /^[15][0,]*円/;
 /** A token that replaces the first `tokenCount` tokens. */
 type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
 
-/** Returns `part` if it continues a quantity in `unit`. After hours, m means minutes. */
+/** Returns the token's `value` if it continues a quantity in `unit`. After hours, m means minutes. */
 function readSubunit(unit: Unit | null, { value }: Token): Value | null {
   if (!unit || !value?.unit) return null;
   if (unit.symbol === 'h' && value.unit.symbol === 'm') {
