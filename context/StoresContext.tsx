@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,12 +9,12 @@ import { selectCalculationSettings, type SettingsState } from '@/lib/stores/sett
 import type { StorageFailureState } from '@/lib/stores/storageFailureStore';
 import type { TemplateState } from '@/lib/stores/templateStore';
 
+import { useRequiredContext } from './useRequiredContext';
+
 export const StoresContext = createContext<Stores | null>(null);
 
 export function useStores(): Stores {
-  const stores = useContext(StoresContext);
-  if (!stores) throw new Error('useStores was called outside a StoresContext provider.');
-  return stores;
+  return useRequiredContext(StoresContext, 'StoresContext');
 }
 
 // A selector must return a stable value: derive lists with useMemo, outside the selector.

@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Chip } from '@/components/ui/Chip';
+import { SHEET_PADDING } from '@/components/ui/SheetSurface';
 
 import { ExampleNoteList } from './ExampleNoteList';
 import { SyntaxExampleList } from './SyntaxExampleList';
 
 const TOPICS = ['basics', 'tax', 'totals', 'names', 'units', 'time', 'exampleNotes'] as const;
-const SHEET_PADDING = 20;
 
 type Props = {
   /** `text` can be several lines, and has no trailing line break. `onDismiss` follows. */

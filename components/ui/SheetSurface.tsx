@@ -13,6 +13,8 @@ import { AppText } from './AppText';
 import { useSheetMotion } from './useSheetMotion';
 import { useToastDismissal } from './useToastDismissal';
 
+export const SHEET_PADDING = 20;
+
 export type SheetProps = {
   title: string;
   subtitle?: string;
@@ -97,7 +99,7 @@ const useStyles = defineStyles((palette) => ({
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: palette.surface,
   },
-  header: { gap: 2, paddingHorizontal: 20, paddingBottom: SPACE.md },
+  header: { gap: 2, paddingHorizontal: SHEET_PADDING, paddingBottom: SPACE.md },
   handle: {
     width: 38,
     height: 4,
@@ -117,5 +119,5 @@ const useStyles = defineStyles((palette) => ({
   aboveFooter: { paddingBottom: SPACE.sm },
   footer: { paddingTop: SPACE.sm },
   title: { maxWidth: '100%' },
-  content: { gap: 10, paddingHorizontal: 20, paddingBottom: SPACE.lg },
+  content: { gap: 10, paddingHorizontal: SHEET_PADDING, paddingBottom: SPACE.lg },
 }));

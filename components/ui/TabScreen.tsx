@@ -7,13 +7,13 @@ import { defineStyles } from '@/context/PaletteContext';
 import { Logo } from './Logo';
 import { ScreenHeader } from './ScreenHeader';
 
-type Props = { title: ReactNode; actions?: ReactNode; children: ReactNode };
+type Props = { title: ReactNode; children: ReactNode };
 
-export function TabScreen({ title, actions, children }: Props): ReactElement {
+export function TabScreen({ title, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      <ScreenHeader variant="tab" leading={<Logo />} title={title} actions={actions} />
+      <ScreenHeader variant="tab" leading={<Logo />} title={title} />
       <View style={styles.body}>
         <View style={styles.backdrop}>
           <View style={styles.circle} />

@@ -5,7 +5,7 @@ import { isDiscountLabel, isSaleLabel, SURCHARGE_LABELS, TAX_LABELS } from '../v
 import { createBinaryStep, createChain, createSum, type Step } from './expression';
 import { parseExpression } from './parseExpression';
 import { createTaxStep } from './phraseSteps';
-import type { Action, MarkedLine } from './statement';
+import { type Action, type MarkedLine, requireValues } from './statement';
 
 const REDUCED_RATE_WORD = / ?軽減(?:税率)? ?/;
 
@@ -39,12 +39,7 @@ function parseSurcharge(run: Token[]): Action {
   const expression = createChain(createSum('lastSubtotal', rate), [
     createBinaryStep('times', rate),
   ]);
-  return {
-    type: 'conditional',
-    condition: 'hasValues',
-    action: { type: 'value', expression },
-    fallback: { type: 'value', expression: rate },
-  };
+  return requireValues({ type: 'value', expression }, { type: 'value', expression: rate });
 }
 
 /** 消費税, Tip 18% or 割引 10% alone on a line applies to the section's sum, as on a receipt. */
@@ -56,10 +51,5 @@ export function parseSectionAdjustment(line: MarkedLine): Action | null {
   const steps = parseTaxSteps(line) ?? parseDiscountSteps(line);
   if (!steps) return null;
   const expression = createChain(createSum('total', steps[0]), steps);
-  return {
-    type: 'conditional',
-    condition: 'hasValues',
-    action: { type: 'value', expression },
-    fallback: null,
-  };
+  return requireValues({ type: 'value', expression }, null);
 }

@@ -5,7 +5,7 @@ import { isSumKind, setKind, type SumKind, type Token, type TokenKind } from '..
 
 import { createSum, type SumRange } from './expression';
 import { parseExpression } from './parseExpression';
-import type { Action, MarkedLine } from './statement';
+import { type Action, type MarkedLine, requireValues } from './statement';
 
 /** Alone on a line, these cover only the lines not yet summed, even if there are none. */
 const OPEN_RANGES: Partial<Record<SumKind, SumRange>> = {
@@ -22,10 +22,6 @@ const RESTATING_KINDS = new Set<TokenKind>([
   'markup',
   'discount',
 ]);
-
-function requireValues(action: Action, fallback: Action | null): Action {
-  return { type: 'conditional', condition: 'hasValues', action, fallback };
-}
 
 /** Parses a line that a sum keyword labels: 合計, Food total, 合計 6,622円. */
 export function parseLabelledSum(

@@ -44,3 +44,8 @@ export type Statement = {
   /** The range of lines that ends here, even if this line fails. */
   closes: 'section' | 'subtotal' | null;
 };
+
+/** Runs `action` if the section has values above the line, and `fallback` otherwise. */
+export function requireValues(action: Action, fallback: Action | null): Action {
+  return { type: 'conditional', condition: 'hasValues', action, fallback };
+}

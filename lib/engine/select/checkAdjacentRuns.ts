@@ -3,14 +3,20 @@ import type { Token } from '../tokenize/token';
 
 import { isMonthAndDay } from './markDates';
 import type { Run } from './splitRuns';
-import { areAdjacent, getSpan, isInteger, isQuantity, joinTokenTexts } from './tokenQueries';
+import {
+  areAdjacent,
+  getSpan,
+  hasLeadingZero,
+  isInteger,
+  isQuantity,
+  joinTokenTexts,
+} from './tokenQueries';
 
 const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
 const NUMBER_SEPARATORS = new Set(',、.。');
 const DIGIT_GROUP = /^\d{3}(?!\d)/;
 const MULTIPLIER_ENDING = /[千万億兆]$/;
 const SMALL_INTEGER_ENDING = /(?:^|[^\d.,$€£¥])\d{1,2}$/;
-const LEADING_ZERO = /^0\d/;
 
 /** 2(3+4), (1+2)3, 2a. */
 function isImplicitProduct(leftTokens: Token[], first: Token): boolean {
@@ -34,7 +40,7 @@ function isOneNumber(last: Token, separator: string, first: Token): boolean {
   if (NUMBER_SEPARATORS.has(separator)) {
     return DIGIT_GROUP.test(first.text) || first.start === last.end + 1;
   }
-  return separator === '~' || areAdjacent(last, first) || LEADING_ZERO.test(first.text);
+  return separator === '~' || areAdjacent(last, first) || hasLeadingZero(first);
 }
 
 /** Rejects two runs that read as one number or one product, whatever their rank. */

@@ -7,6 +7,8 @@ import { isDiscountLabel } from '../vocabulary/labels';
 import {
   areAdjacent,
   findArithmeticNeighbor,
+  hasLeadingZero,
+  isEnglishWord,
   isInteger,
   isMoney,
   isPercent,
@@ -16,7 +18,6 @@ import {
 } from './tokenQueries';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
-const LEADING_ZERO = /^0\d/;
 const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
@@ -55,7 +56,7 @@ function isDescriptivePercent(tokens: Token[], index: number): boolean {
   return (
     isPercent(tokens[index]) &&
     next?.kind === 'word' &&
-    /^[a-z]/.test(next.text) &&
+    isEnglishWord(next) &&
     !isDiscountLabel(next.text) &&
     (index === 0 || tokens[index - 1].syntaxRole === 'text')
   );
@@ -70,7 +71,7 @@ function isCount(line: LineContext, tokens: Token[], index: number): boolean {
   const precedesParticle =
     areAdjacent(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);
   return (
-    (LEADING_ZERO.test(token.text) && !isInteger(tokens[index - 1], 3)) ||
+    (hasLeadingZero(token) && !isInteger(tokens[index - 1], 3)) ||
     (isInteger(token, 1) && precedesParticle) ||
     ((isInteger(token, 2) || COUNT_VERBS.has(tokens[index - 1]?.text)) &&
       countsNoun(line, tokens, index))

@@ -55,7 +55,7 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
     if (areAdjacent(word, dash) ? isAmount(next) && !isOperand : startsOperand(next)) {
       setKind(dash, sign);
     }
-  } else if (isAmount(next) && isDiscount) {
+  } else if (isDiscount) {
     setKind(dash, sign);
   } else if (
     (isAmount(next) || next?.text === '-') &&

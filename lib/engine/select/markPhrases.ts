@@ -101,8 +101,8 @@ function markAdjustment(line: LineContext, tokens: Token[], index: number): void
 
 /** In "5000 会員割引 10%" the label is the discount operator. */
 function isNamedDiscount(tokens: Token[], index: number): boolean {
-  const [token, next, afterNext] = tokens.slice(index);
-  const isBetween = isPrice(tokens[index - 1]) && isPercent(next) && !isAdjustment(afterNext);
+  const { previous, token, next, afterNext } = getNeighbors(tokens, index);
+  const isBetween = isPrice(previous) && isPercent(next) && !isAdjustment(afterNext);
   return isBetween && isDiscountLabel(token.text);
 }
 

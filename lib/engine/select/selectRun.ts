@@ -38,9 +38,10 @@ function precedesReceiptPrice(run: Run, nextRun: Run): boolean {
 }
 
 /** The 2 of "2 pad thai 31" and the 3 of "長3 9800" belong to the label. */
-function isLabelNumber({ tokens, textBefore }: Run, nextRun: Run): boolean {
+function isLabelNumber(run: Run, nextRun: Run): boolean {
+  const { tokens, textBefore } = run;
   if (tokens.length > 1) return false;
-  if (textBefore.some((token) => token.kind === 'word')) {
+  if (hasWordBefore(run)) {
     return isInteger(tokens[0], 1) && areAdjacent(textBefore.at(-1), tokens[0]);
   }
   return isInteger(tokens[0], 2) && nextRun.textBefore.filter(isEnglishWord).length > 1;

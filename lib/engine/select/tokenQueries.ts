@@ -22,6 +22,10 @@ export function getSpan(tokens: Token[]): Span {
   return { start: tokens[0].start, end: tokens[tokens.length - 1].end };
 }
 
+export function hasLeadingZero(token: Token): boolean {
+  return /^0\d/.test(token.text);
+}
+
 export function isSign(token: Neighbor): boolean {
   return token?.kind === 'negative' || token?.kind === 'positive';
 }
