@@ -7,8 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useCalculationSettings } from '@/context/StoresContext';
-import { formatAmount } from '@/lib/engine';
-import { getTotalSettingsKey } from '@/lib/notes/noteChanges';
+import { formatAmount, getEvaluationKey } from '@/lib/engine';
 import { getNotePreview, getNoteTotal } from '@/lib/notes/noteSummary';
 import type { MatchingLine } from '@/lib/notes/searchNotes';
 import type { Note } from '@/lib/storage/recordSchemas';
@@ -23,7 +22,7 @@ type Props = TouchableProps & {
 export function NoteCard({ note, dateText, matchingLine, ...touchableProps }: Props): ReactElement {
   const settings = useCalculationSettings();
   // After a change of settings, totals are recomputed in the background.
-  const isTotalStale = note.totalSettingsKey !== getTotalSettingsKey(settings);
+  const isTotalStale = note.totalSettingsKey !== getEvaluationKey(settings);
   const total = isTotalStale ? null : getNoteTotal(note);
   const labelParts = [
     note.title,

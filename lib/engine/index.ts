@@ -2,6 +2,7 @@ import { NoteEvaluation } from './note/NoteEvaluation';
 import type { CalculationSettings, NoteResult } from './types';
 
 export type { ErrorCause } from './errors';
+export { getEvaluationKey } from './evaluationKey';
 export { formatAmount, formatLineResult } from './format';
 export { formatPercent, parsePercent } from './percent';
 export { type BreakdownRow, buildBreakdown } from './queries/breakdown';

@@ -1,17 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Amount, CalculationSettings } from '@/lib/engine';
+import { type Amount, type CalculationSettings, getEvaluationKey } from '@/lib/engine';
 import type { Note } from '@/lib/storage/recordSchemas';
 
 import { getNoteTitle } from './noteSummary';
 
 /** The fields of a note that cannot be derived. */
 export type NoteContent = Pick<Note, 'id' | 'body' | 'createdAt' | 'updatedAt' | 'isPinned'>;
-
-/** Identifies the settings that a total depends on. The others only change how it is displayed. */
-export function getTotalSettingsKey(settings: CalculationSettings): string {
-  return `${settings.taxRate},${settings.reducedTaxRate},${settings.taxRounding}`;
-}
 
 /** Returns a note whose total is still to be computed. */
 export function buildNote(content: NoteContent): Note {
@@ -41,7 +36,7 @@ export function applyBody(note: Note, body: string): Note {
 export function applyTotal(note: Note, total: Amount | null, settings: CalculationSettings): Note {
   const lastTotal = total?.value ?? null;
   const lastTotalUnit = total?.unit ?? null;
-  const totalSettingsKey = getTotalSettingsKey(settings);
+  const totalSettingsKey = getEvaluationKey(settings);
   const isUnchanged =
     note.lastTotal === lastTotal &&
     note.lastTotalUnit === lastTotalUnit &&

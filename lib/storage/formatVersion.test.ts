@@ -32,6 +32,15 @@ describe('data stored in version 1', () => {
     expect(app.getDeletedBodies()).toEqual(['taxi 1,800']);
   });
 
+  it('recomputes the totals that an earlier language version stored', async () => {
+    const [key, row] = Object.entries(storageFixture).find(([, value]) => value.includes('"2406"'));
+    const rows = { ...storageFixture, [key]: row.replace('"2406"', '"1"') };
+    const upgradedApp = await launchStores(createFakeStorage(Object.entries(rows)));
+    await waitUntilIdle(upgradedApp);
+
+    expect(upgradedApp.getNote(JSON.parse(row).id).lastTotal).toBe('2406');
+  });
+
   it('keeps its entitlement', async () => {
     expect(await loadEntitlement(app.storage)).toMatchObject({ adsRemoved: true });
   });

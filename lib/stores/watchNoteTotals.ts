@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Amount, CalculationSettings } from '@/lib/engine';
-import { applyTotal, getTotalSettingsKey } from '@/lib/notes/noteChanges';
+import { type Amount, type CalculationSettings, getEvaluationKey } from '@/lib/engine';
+import { applyTotal } from '@/lib/notes/noteChanges';
 import { compareListOrder } from '@/lib/notes/noteLists';
 import { evaluateInSlices } from '@/lib/scheduling/evaluateInSlices';
 import { createTimeSlicer } from '@/lib/scheduling/timeSlicer';
@@ -29,7 +29,7 @@ export function watchNoteTotals(
 ): void {
   let isRefreshing = false;
 
-  const getCurrentKey = (): string => getTotalSettingsKey(settingsStore.getState().settings);
+  const getCurrentKey = (): string => getEvaluationKey(settingsStore.getState().settings);
 
   function getStaleNotes(): Note[] {
     if (settingsStore.getState().status !== 'ready') return [];
@@ -74,7 +74,7 @@ export function watchNoteTotals(
       for (const note of batch) {
         if (slicer.isSliceExpired()) await slicer.waitForNextSlice();
         const computedTotal = await computeTotal(note, settings);
-        if (getTotalSettingsKey(settings) !== getCurrentKey()) return;
+        if (getEvaluationKey(settings) !== getCurrentKey()) return;
         if (computedTotal) totals.push(computedTotal);
       }
       commitTotals(totals, settings);

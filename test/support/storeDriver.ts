@@ -1,5 +1,5 @@
+import { getEvaluationKey } from '@/lib/engine';
 import { getDeletedNotes } from '@/lib/notes/deletedNotes';
-import { getTotalSettingsKey } from '@/lib/notes/noteChanges';
 import { getListedNotes } from '@/lib/notes/noteLists';
 import { createStores, loadStores } from '@/lib/stores/createStores';
 
@@ -34,7 +34,7 @@ export async function launchStores(storage: FakeStorage = createFakeStorage()) {
 
 /** Waits until every total is computed and every write has been attempted. */
 export async function waitUntilIdle(app: StoreDriver) {
-  const currentKey = getTotalSettingsKey(app.settings.settings);
+  const currentKey = getEvaluationKey(app.settings.settings);
   while ([...app.notes.notes.values()].some((note) => note.totalSettingsKey !== currentKey)) {
     await new Promise((resolve) => setTimeout(resolve, 1));
   }

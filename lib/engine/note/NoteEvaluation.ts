@@ -1,5 +1,6 @@
 import type { Binding } from '../evaluate/scope';
 import type { Segment } from '../evaluate/segment';
+import { getEvaluationKey } from '../evaluationKey';
 import { findAssignedName } from '../parse/parseSource';
 import { splitLines } from '../splitLines';
 import type { CalculationSettings, LineResult, NoteResult } from '../types';
@@ -24,14 +25,6 @@ export function getRecords(result: NoteResult): LineRecord[] {
   return statesByResult.get(result)?.records ?? [];
 }
 
-function haveSameTax(left: CalculationSettings, right: CalculationSettings): boolean {
-  return (
-    left.taxRate === right.taxRate &&
-    left.reducedTaxRate === right.reducedTaxRate &&
-    left.taxRounding === right.taxRounding
-  );
-}
-
 /** A substring can keep its whole parent alive, so each edited line would retain a copy of the note. */
 function detachSubstring(text: string): string {
   return ` ${text}`.slice(1);
@@ -50,7 +43,8 @@ export class NoteEvaluation {
 
   constructor(body: string, settings: CalculationSettings, previousResult?: NoteResult) {
     const state = previousResult && statesByResult.get(previousResult);
-    const previous = state && haveSameTax(state.settings, settings) ? state : null;
+    const previous =
+      state && getEvaluationKey(state.settings) === getEvaluationKey(settings) ? state : null;
     this.lines = splitLines(body);
     this.firstLineIndex = this.lines.findIndex((text) => text.trim() !== '');
     this.previousRecords = matchRecords(this.lines, previous?.records ?? []);
