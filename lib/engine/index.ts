@@ -7,6 +7,7 @@ export { formatAmount, formatLineResult } from './format';
 export { formatPercent, parsePercent } from './percent';
 export { type BreakdownRow, buildBreakdown } from './queries/breakdown';
 export { COMPLETION_WORDS } from './queries/completions';
+export { hasCurrencyWithCents } from './queries/currency';
 export { getLineHighlights } from './queries/highlights';
 export { getReferenceName, listVariables, type Variable } from './queries/names';
 export { type BillSplit, splitBill } from './queries/splitBill';
