@@ -1,5 +1,5 @@
 import { LineError } from '../errors';
-import { getNeighbors, isMoney, isQuantity, type Neighbor } from '../select/tokenQueries';
+import { getNeighbors, isMoney, isQuantity, type Neighbor } from '../tokenize/tokenQueries';
 
 import type { MarkedLine } from './statement';
 

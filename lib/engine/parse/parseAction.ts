@@ -1,7 +1,7 @@
 import { LineError } from '../errors';
-import { getSpan, isPercent, isPrice } from '../select/tokenQueries';
 import type { Assignment } from '../tokenize/lineStructure';
 import { isSumKind } from '../tokenize/token';
+import { getSpan, isPercent, isPrice } from '../tokenize/tokenQueries';
 import { DEDUCTION_LABELS, isPaymentLabel, isRestatementLabel } from '../vocabulary/labels';
 
 import { createChain } from './expression';

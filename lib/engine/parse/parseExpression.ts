@@ -9,8 +9,8 @@
  * primary    = amount | name | "前" | sum [conversion] | function primary | "(" chain ")"
  */
 import { LineError } from '../errors';
-import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../select/tokenQueries';
 import { isSumKind, type Token, type TokenKind } from '../tokenize/token';
+import { isAdjustment, isPercent, isTaxPhrase, startsOperand } from '../tokenize/tokenQueries';
 
 import { applyPhrase, joinTerms, type Term } from './applyPhrase';
 import {

@@ -1,9 +1,8 @@
 import { requireLineError } from '../errors';
+import { isPureArithmetic } from '../mark/isPureArithmetic';
+import { markText } from '../mark/markText';
 import { sliceSource } from '../normalize';
-import { isPureArithmetic } from '../select/isPureArithmetic';
-import { markText } from '../select/markText';
 import { selectRun } from '../select/selectRun';
-import { getSpan } from '../select/tokenQueries';
 import {
   findAssignment,
   findCommentStart,
@@ -12,6 +11,7 @@ import {
 } from '../tokenize/lineStructure';
 import type { LineContext, TokenKind } from '../tokenize/token';
 import { tokenizeLine } from '../tokenize/tokenizeLine';
+import { getSpan } from '../tokenize/tokenQueries';
 import type { Span } from '../types';
 import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 

@@ -1,5 +1,5 @@
-import { getSpan, isPercent } from '../select/tokenQueries';
 import type { Token } from '../tokenize/token';
+import { getSpan, isPercent } from '../tokenize/tokenQueries';
 import { isDiscountLabel, isSaleLabel, SURCHARGE_LABELS, TAX_LABELS } from '../vocabulary/labels';
 
 import { createBinaryStep, createChain, createSum, type Step } from './expression';

@@ -1,7 +1,7 @@
 import { LineError } from '../errors';
-import type { SumLabel } from '../select/extractSumLabel';
-import { endsOperand, getSpan, isMoney } from '../select/tokenQueries';
+import type { SumLabel } from '../mark/extractSumLabel';
 import { isSumKind, setKind, type SumKind, type Token, type TokenKind } from '../tokenize/token';
+import { endsOperand, getSpan, isMoney } from '../tokenize/tokenQueries';
 
 import { createSum, type SumRange } from './expression';
 import { parseExpression } from './parseExpression';

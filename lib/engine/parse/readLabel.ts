@@ -1,6 +1,6 @@
 import { type NormalizedLine, sliceSource } from '../normalize';
-import { joinTokenTexts } from '../select/tokenQueries';
 import type { Token } from '../tokenize/token';
+import { joinTokenTexts } from '../tokenize/tokenQueries';
 
 export type Label = {
   /** As typed. */

@@ -1,5 +1,5 @@
 import type { LineError } from '../errors';
-import type { SumLabel } from '../select/extractSumLabel';
+import type { SumLabel } from '../mark/extractSumLabel';
 import type { Assignment } from '../tokenize/lineStructure';
 import type { Token } from '../tokenize/token';
 import type { Span } from '../types';

@@ -1,8 +1,6 @@
 import { LineError } from '../errors';
+import { isMonthAndDay } from '../mark/markDates';
 import type { Token } from '../tokenize/token';
-
-import { isMonthAndDay } from './markDates';
-import type { Run } from './splitRuns';
 import {
   areAdjacent,
   getSpan,
@@ -10,7 +8,9 @@ import {
   isInteger,
   isQuantity,
   joinTokenTexts,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+
+import type { Run } from './splitRuns';
 
 const FRACTION = /^[1-7]\/[2-8](?!\d)|^\d{1,2}\/(?:16|32)(?!\d)/;
 const NUMBER_SEPARATORS = new Set(',、.。');

@@ -1,9 +1,15 @@
 import { isUpperCaseAt, type NormalizedLine } from '../normalize';
 import type { Token } from '../tokenize/token';
+import {
+  areAdjacent,
+  endsInCents,
+  isEnglishWord,
+  isInteger,
+  isPrice,
+} from '../tokenize/tokenQueries';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 
 import { hasWordBefore, type Run } from './splitRuns';
-import { areAdjacent, endsInCents, isEnglishWord, isInteger, isPrice } from './tokenQueries';
 
 /** The 0.38 of ゲルペン0.38 is not a yen price, and beside $9.89 neither 1.5 nor 451 is a price. */
 function couldBePrice({ tokens }: Run, selected: Run): boolean {

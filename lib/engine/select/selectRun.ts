@@ -1,11 +1,7 @@
 import { LineError } from '../errors';
+import { isMonthAndDay } from '../mark/markDates';
 import type { NormalizedLine } from '../normalize';
 import type { Token } from '../tokenize/token';
-
-import { checkAdjacentRuns } from './checkAdjacentRuns';
-import { isSecondItem } from './isSecondItem';
-import { isMonthAndDay } from './markDates';
-import { hasWordBefore, type Run, splitRuns } from './splitRuns';
 import {
   getSpan,
   areAdjacent,
@@ -16,7 +12,11 @@ import {
   isPercent,
   isQuantity,
   joinTokenTexts,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+
+import { checkAdjacentRuns } from './checkAdjacentRuns';
+import { isSecondItem } from './isSecondItem';
+import { hasWordBefore, type Run, splitRuns } from './splitRuns';
 
 const RANK = { detail: 0, quantity: 1, plain: 2, money: 3 };
 

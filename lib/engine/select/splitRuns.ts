@@ -1,5 +1,4 @@
 import type { Token } from '../tokenize/token';
-
 import {
   endsOperand,
   isAdjustment,
@@ -8,7 +7,7 @@ import {
   isSign,
   type Neighbor,
   startsOperand,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
 
 /** Consecutive tokens of arithmetic, and the text that directly precedes them. */
 export type Run = { tokens: Token[]; textBefore: Token[] };

@@ -33,7 +33,7 @@ const SUM_SPELLINGS: [SumKind, string][] = [
   ['average', '平均, average'],
 ];
 
-/** A keyword outside its position in the grammar is an ordinary word; see select/. */
+/** A keyword outside its position in the grammar is an ordinary word; see mark/. */
 export const KEYWORDS = createSpellingTable<TokenKind>([
   ...SUM_SPELLINGS,
 

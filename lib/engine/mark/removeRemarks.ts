@@ -1,8 +1,4 @@
 import type { LineContext, Token } from '../tokenize/token';
-import { SYMBOLS } from '../vocabulary/keywords';
-import { isRestatementLabel } from '../vocabulary/labels';
-
-import { isMonthAndDay } from './markDates';
 import {
   areAdjacent,
   isMoney,
@@ -12,7 +8,11 @@ import {
   isRounding,
   isTaxPhrase,
   joinTokenTexts,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { SYMBOLS } from '../vocabulary/keywords';
+import { isRestatementLabel } from '../vocabulary/labels';
+
+import { isMonthAndDay } from './markDates';
 
 /** A pair of parentheses, with the tokens around and between them. */
 type Group = { before: Token[]; inner: Token[]; after: Token[] };

@@ -1,9 +1,6 @@
 import { isUpperCaseAt } from '../normalize';
 import { isHiragana } from '../tokenize/characters';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
-import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
-import { isDiscountLabel } from '../vocabulary/labels';
-
 import {
   areAdjacent,
   findArithmeticNeighbor,
@@ -15,7 +12,9 @@ import {
   isPrice,
   isQuantity,
   type Neighbor,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
+import { isDiscountLabel } from '../vocabulary/labels';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;

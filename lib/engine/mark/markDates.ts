@@ -1,7 +1,5 @@
 import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
-
 import {
   areAdjacent,
   getNeighbors,
@@ -12,7 +10,8 @@ import {
   isWordLike,
   joinTokenTexts,
   type Neighbor,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
 
 const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);

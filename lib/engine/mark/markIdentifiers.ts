@@ -1,6 +1,15 @@
 import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
+  areAdjacent,
+  getNeighbors,
+  isEnglishWord,
+  isInteger,
+  isQuantity,
+  isYear,
+  type Neighbor,
+} from '../tokenize/tokenQueries';
+import {
   ADDRESS_WORD,
   APPROXIMATION_WORDS,
   CODE_WORDS,
@@ -15,15 +24,6 @@ import {
 } from '../vocabulary/contextWords';
 
 import { isCalculated } from './isCalculated';
-import {
-  areAdjacent,
-  getNeighbors,
-  isEnglishWord,
-  isInteger,
-  isQuantity,
-  isYear,
-  type Neighbor,
-} from './tokenQueries';
 
 const MIN_CODE_LENGTH = 7;
 const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;

@@ -1,8 +1,4 @@
 import { type LineContext, setKind, type Token } from '../tokenize/token';
-import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
-import { SYMBOLS } from '../vocabulary/keywords';
-
-import { markWordOperator } from './markWordOperator';
 import {
   areAdjacent,
   endsOperand,
@@ -16,7 +12,11 @@ import {
   isQuantity,
   isTaxPhrase,
   startsOperand,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
+import { SYMBOLS } from '../vocabulary/keywords';
+
+import { markWordOperator } from './markWordOperator';
 
 const MULTIPLE_OR_FRACTION = /倍$|分の/;
 

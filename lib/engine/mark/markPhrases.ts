@@ -1,6 +1,4 @@
 import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
-import { isDiscountLabel } from '../vocabulary/labels';
-
 import {
   areAdjacent,
   endsOperand,
@@ -15,7 +13,8 @@ import {
   isTaxPhrase,
   isWordLike,
   type Neighbor,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { isDiscountLabel } from '../vocabulary/labels';
 
 /** Whether an amount, a name or the label of an earlier line precedes `index`. */
 function hasBase(line: LineContext, tokens: Token[], index: number): boolean {

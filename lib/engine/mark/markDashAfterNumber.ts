@@ -1,7 +1,5 @@
 import { isUpperCaseAt, type NormalizedLine } from '../normalize';
 import { setKind, type Token } from '../tokenize/token';
-import { negateValue } from '../values/arithmetic';
-
 import {
   areAdjacent,
   endsInCents,
@@ -13,7 +11,8 @@ import {
   isPercent,
   isPrice,
   isQuantity,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { negateValue } from '../values/arithmetic';
 
 /** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
 function isItemDetail(tokens: Token[], index: number): boolean {

@@ -1,15 +1,14 @@
 import { isUpperCaseAt } from '../normalize';
 import { isSumKind, type LineContext, setKind, type SumKind, type Token } from '../tokenize/token';
-import { DETERMINERS, SUM_QUALIFIERS } from '../vocabulary/contextWords';
-import { STANDALONE_TOTAL_WORDS, SUM_KIND_BY_WORD } from '../vocabulary/keywords';
-
 import {
   findArithmeticNeighbor,
   getNeighbors,
   isAdjustment,
   isAmount,
   isInteger,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { DETERMINERS, SUM_QUALIFIERS } from '../vocabulary/contextWords';
+import { STANDALONE_TOTAL_WORDS, SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 
 export type SumLabel = {
   kind: SumKind;

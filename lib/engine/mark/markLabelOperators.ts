@@ -1,6 +1,5 @@
 import { type LineContext, setKind, type Token } from '../tokenize/token';
-
-import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from './tokenQueries';
+import { endsOperand, findArithmeticNeighbor, joinTokenTexts } from '../tokenize/tokenQueries';
 
 const LABEL_OPERATORS = new Set(['+', '-', '/']);
 

@@ -1,6 +1,5 @@
 import { isDigit } from '../tokenize/characters';
 import type { LineContext, Token } from '../tokenize/token';
-
 import {
   areAdjacent,
   endsOperand,
@@ -14,7 +13,7 @@ import {
   joinTokenTexts,
   type Neighbor,
   startsOperand,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
 
 /** Consecutive words, with the tokens that touch them and the nearest arithmetic on each side. */
 type WordSequence = {

@@ -1,7 +1,7 @@
 import { createToken, isSumKind, type LineContext, setKind, type Token } from '../tokenize/token';
+import { isWordLike, joinTokenTexts } from '../tokenize/tokenQueries';
 
 import { findOperand } from './findOperand';
-import { isWordLike, joinTokenTexts } from './tokenQueries';
 
 function createOperand(line: LineContext, words: Token[]): Token {
   const name = joinTokenTexts(words);

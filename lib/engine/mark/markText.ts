@@ -1,4 +1,5 @@
 import type { LineContext, Token } from '../tokenize/token';
+import { isAmount } from '../tokenize/tokenQueries';
 
 import { extractSumLabel, type SumLabel } from './extractSumLabel';
 import { joinAmounts } from './joinAmounts';
@@ -14,7 +15,6 @@ import { markRates } from './markRates';
 import { markSentenceNumbers } from './markSentenceNumbers';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
-import { isAmount } from './tokenQueries';
 
 /**
  * Rewrites `tokens` so that all that is not arithmetic is text, and returns the sum keyword that

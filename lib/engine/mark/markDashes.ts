@@ -1,7 +1,4 @@
 import { type LineContext, setKind, type Token, type TokenKind } from '../tokenize/token';
-import { isNegativeLabel } from '../vocabulary/labels';
-
-import { markDashAfterNumber } from './markDashAfterNumber';
 import {
   areAdjacent,
   endsOperand,
@@ -11,7 +8,10 @@ import {
   isMoney,
   isWordLike,
   startsOperand,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
+import { isNegativeLabel } from '../vocabulary/labels';
+
+import { markDashAfterNumber } from './markDashAfterNumber';
 
 /** Bounds the text searched before each dash, which keeps a long line linear. */
 const MAX_LABEL_LENGTH = 100;

@@ -1,5 +1,4 @@
 import { type LineContext, setKind, type Token } from '../tokenize/token';
-
 import {
   areAdjacent,
   endsOperand,
@@ -9,7 +8,7 @@ import {
   isInteger,
   isMoney,
   isQuantity,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
 
 function hasOperands(line: LineContext, tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);

@@ -1,6 +1,5 @@
 import type { Token } from '../tokenize/token';
-
-import { isQuantity } from './tokenQueries';
+import { isQuantity } from '../tokenize/tokenQueries';
 
 function isOperand(token: Token): boolean {
   return token.syntaxRole === 'operand';

@@ -1,12 +1,11 @@
 import { LineError } from '../errors';
 import type { Token } from '../tokenize/token';
+import { endsInCents, getNeighbors, isMoney, isPrice, isQuantity } from '../tokenize/tokenQueries';
 import { convertAmount } from '../values/arithmetic';
 import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
 import { HOURLY_RATE_NAMES } from '../vocabulary/labels';
 import { matchSpelling } from '../vocabulary/spellingTable';
 import { PERIOD_COUNTERS, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
-
-import { endsInCents, getNeighbors, isMoney, isPrice, isQuantity } from './tokenQueries';
 
 const NUMBER_OR_RATE_MARK = /^(?:[\d./ ]|per |an? )+/;
 const SCALE_FACTOR = /\.(?:25|33|50|66|67|75)$|^[01]\.\d[^9]$/;

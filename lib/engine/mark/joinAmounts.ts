@@ -1,9 +1,8 @@
 import { createToken, type LineContext, type Token } from '../tokenize/token';
+import { areAdjacent, isInteger, isPrice, isQuantity, isRounding } from '../tokenize/tokenQueries';
 import { addValues } from '../values/arithmetic';
 import { copyValue, type Value } from '../values/value';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
-
-import { areAdjacent, isInteger, isPrice, isQuantity, isRounding } from './tokenQueries';
 
 const ROUND_YEN = /^[15][0,]*円/;
 

@@ -1,12 +1,11 @@
 import type { Token } from '../tokenize/token';
-
 import {
   areAdjacent,
   endsOperand,
   findArithmeticNeighbor,
   isMoney,
   type Neighbor,
-} from './tokenQueries';
+} from '../tokenize/tokenQueries';
 
 /** The slash of "tea/coffee 5" joins words, and the dash of "Day 2 - $45" is a separator. */
 function isOperation(tokens: Token[], operator: Neighbor, number: Token): boolean {

@@ -1,5 +1,6 @@
 import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
+import { isAmount, isEnglishWord, isInteger, isYear } from '../tokenize/tokenQueries';
 import {
   COUNT_LEADING_WORDS,
   OVEN_WORDS,
@@ -8,7 +9,6 @@ import {
 } from '../vocabulary/contextWords';
 
 import { isCalculated } from './isCalculated';
-import { isAmount, isEnglishWord, isInteger, isYear } from './tokenQueries';
 
 /** Up to this number, an integer in a sentence is usually a count, an hour or a day. */
 const MAX_SMALL_NUMBER = 12;
