@@ -13,6 +13,7 @@ const EXAMPLES = {
   decimalComma: ['2,75 + 1', '2,75'],
   invalidNumeral: ['3万5万', '3万5万'],
   multipleAmounts: ['パン 150円 牛乳 200円', '200円'],
+  unmarkedNumber: ['Tyre $40\nTube $8\nChain $25\nAll for the old Trek 520', '520'],
   mixedFraction: ['flour 2 1/2', '1/2'],
   countInSum: ['900円 + 2杯', '2杯'],
   priceBasisInLabel: ['100gあたり98円 × 300g', '100gあたり'],

@@ -8,6 +8,7 @@ export const ERROR_KIND_BY_CAUSE = {
   decimalComma: 'syntax',
   invalidNumeral: 'syntax',
   multipleAmounts: 'syntax',
+  unmarkedNumber: 'syntax',
   mixedFraction: 'syntax',
   countInSum: 'syntax',
   priceBasisInLabel: 'syntax',

@@ -11,6 +11,8 @@ export const errors: Record<ErrorCause, string> = {
   invalidNumeral: '“{{first}}” isn’t a number. Write it in digits, as in 12,000.',
   multipleAmounts:
     'This line has two amounts, “{{first}}” and “{{second}}”. Join them with + or ×, or give each its own line.',
+  unmarkedNumber:
+    '“{{first}}” isn’t written like the other prices here. Add its currency sign to count it, or start the line with // to leave it out.',
   mixedFraction:
     '“{{first}}” and “{{second}}” could be one amount or two. For one, write {{first}} and {{second}}.',
   countInSum:

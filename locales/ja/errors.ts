@@ -11,6 +11,8 @@ export const errors: Record<ErrorCause, string> = {
   invalidNumeral: '「{{first}}」を数として読めません。12,000 のように数字で書いてください。',
   multipleAmounts:
     'この行には「{{first}}」と「{{second}}」の2つの数があります。+ や × でつなぐか、行を分けてください。',
+  unmarkedNumber:
+    '「{{first}}」が金額かどうかわかりません。金額ならほかの行と同じように 円 などをつけ、メモなら行の先頭に ※ をつけてください。',
   mixedFraction:
     '「{{first}}」と「{{second}}」がひとつの数かわかりません。帯分数は {{first}}と{{second}} と書いてください。',
   countInSum: '「{{first}}」は数量なので金額に足せません。後ろに × と単価を入力してください。',

@@ -19,7 +19,6 @@ export const fragmentLine = fc
 export const dependentLine = fc.constantFrom(
   ...`a = 1|a = 2 km|a = 1/0|b = a × 2|b = 合計|b = 小計|a + b|a -5|a 30|b-3|tea 300|tea - $4|tea × 2|rent 70
     |rent 1/0|rent + tea|5 kg|200 g|$3|4.50|100円|1000 税込|合計|小計|平均|総合計|合計 ÷ 2|合計 +tax|合計 300
-    |合計 to g|小計 × 10%|食費合計|食費合計 × 2|前 + 1|消費税|割引 10%|現金 500|-----|Plan 2027|memo|`.split(
-    /\s*\|/,
-  ),
+    |合計 to g|小計 × 10%|食費合計|食費合計 × 2|前 + 1|消費税|割引 10%|現金 500|-----|Plan 2027|all for the old Trek 520
+    |2 adults + 1 child|memo|`.split(/\s*\|/),
 );

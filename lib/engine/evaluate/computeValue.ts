@@ -1,10 +1,16 @@
 import { LineError, requireLineError } from '../errors';
-import { type Chain, createChain, type Expression } from '../parse/expression';
-import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
+import { type Chain, createChain, type Expression, type Step } from '../parse/expression';
+import {
+  addValues,
+  divideValues,
+  multiplyValues,
+  negateValue,
+  raiseValue,
+} from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
 import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
-import { HOURLY_RATE_NAMES } from '../vocabulary/labels';
+import { HOURLY_RATE_NAMES, isNegativeLabel } from '../vocabulary/labels';
 import { UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 import { applyStep } from './applyStep';
@@ -23,6 +29,18 @@ const BINARY_OPERATIONS = {
   discount: subtractValues,
 };
 
+/** A discount line is negative already, so "1000 − 値引" subtracts its magnitude. */
+function computeOperand({ type, operand }: Step & { operand: Expression }, scope: Scope): Value {
+  const value = computeValue(operand, scope);
+  const subtractsDiscountLine =
+    type === 'minus' &&
+    operand.type === 'name' &&
+    value.amount.isNegative() &&
+    scope.getBinding(operand.name)?.kind !== 'variable' &&
+    isNegativeLabel(operand.name);
+  return subtractsDiscountLine ? negateValue(value) : value;
+}
+
 function computeChain({ first, steps }: Chain, scope: Scope): Value {
   let value = computeValue(first, scope);
   for (let index = 0; index < steps.length; index++) {
@@ -30,7 +48,7 @@ function computeChain({ first, steps }: Chain, scope: Scope): Value {
     try {
       value =
         'operand' in step
-          ? BINARY_OPERATIONS[step.type](value, computeValue(step.operand, scope))
+          ? BINARY_OPERATIONS[step.type](value, computeOperand(step, scope))
           : applyStep(value, step, scope);
       checkRange(value.amount);
     } catch (error) {

@@ -43,7 +43,7 @@ export function runAction(action: Action | null, scope: Scope): Outcome | null {
       return runTypedTotal(action, scope);
     case 'conditional':
       return runAction(
-        scope.getAccumulator()[action.condition] ? action.action : action.fallback,
+        scope.checkCondition(action.condition) ? action.action : action.fallback,
         scope,
       );
     case 'error':

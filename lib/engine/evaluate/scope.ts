@@ -1,3 +1,4 @@
+import type { Condition } from '../parse/statement';
 import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings } from '../types';
 import type { Value } from '../values/value';
@@ -12,6 +13,7 @@ export type Scope = {
   settings: CalculationSettings;
   getBinding: (name: string) => Binding | undefined;
   getAccumulator: () => SumAccumulator;
+  checkCondition: (condition: Condition) => boolean;
   /** Collects the taxes that the line applies. */
   appliedTaxes: AppliedTax[];
 };

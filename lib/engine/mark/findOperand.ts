@@ -7,7 +7,7 @@ import {
   isAdjustment,
   isEnglishWord,
   isMoney,
-  isPrice,
+  isPlainNumber,
   isSign,
   isWordLike,
   joinTokenTexts,
@@ -50,7 +50,7 @@ function findBoundEnding(line: LineContext, words: Token[]): Token[] | null {
 function isJuxtaposedName({ words, previous, right }: WordSequence, tokenCount: number): boolean {
   const name = words[words.length - 1];
   if (name.kind !== 'name') return false;
-  const followsNumber = isPrice(previous) && !isMoney(previous);
+  const followsNumber = isPlainNumber(previous);
   return (
     right?.kind === 'open' || (followsNumber && (tokenCount === 2 || areAdjacent(previous, name)))
   );

@@ -1,13 +1,23 @@
+import type { ErrorCause } from '../errors';
 import { createToken, type LineContext, type Token } from '../tokenize/token';
-import { areAdjacent, isInteger, isPrice, isQuantity, isRounding } from '../tokenize/tokenQueries';
+import {
+  areAdjacent,
+  isInteger,
+  isPrice,
+  isQuantity,
+  isRounding,
+  type Neighbor,
+} from '../tokenize/tokenQueries';
 import { addValues } from '../values/arithmetic';
-import { copyValue, type Value } from '../values/value';
+import { ZERO } from '../values/decimal';
+import { copyValue, createValue, type Value } from '../values/value';
+import { WEEKDAYS } from '../vocabulary/contextWords';
 import { SUBUNIT_BY_SYMBOL, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 const ROUND_YEN = /^[15][0,]*円/;
 
 /** A token that replaces the first `tokenCount` tokens. */
-type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number };
+type Join = Pick<Token, 'kind' | 'value'> & { tokenCount: number; errorCause?: ErrorCause };
 
 /** Returns the token's `value` if it continues a quantity in `unit`. After hours, m means minutes. */
 function readSubunit(unit: Unit | null, { value }: Token): Value | null {
@@ -44,8 +54,17 @@ function joinMixedNumber([whole, fraction]: Token[]): Join | null {
   };
 }
 
-/** 2〜3個, 2、3滴, 10-15 min, 大さじ1〜2, won 7-4 today. */
-function joinRange([low, mark, high, next]: Token[]): Join | null {
+/** "Fri 9-5" is working hours without am and pm, or a subtraction. */
+function joinBareHours([from, mark, to, next]: Token[], previous: Neighbor): Join | null {
+  const isHour = (token: Neighbor): boolean => isInteger(token, 2) && Number(token?.text) <= 24;
+  const isRange = isHour(from) && mark.text === '-' && areAdjacent(from, mark) && isHour(to);
+  if (!isRange || !WEEKDAYS.has(previous?.text ?? '') || next) return null;
+  const value = createValue(ZERO, UNIT_BY_SYMBOL.h);
+  return { kind: 'amount', value, tokenCount: 3, errorCause: 'ambiguousTimeRange' };
+}
+
+/** 2〜3個, 2、3滴, 10-15 min, 大さじ1〜2, seats 5-8, won 7-4 today. */
+function joinRange([low, mark, high, next]: Token[], previous: Neighbor): Join | null {
   if (!low.value || !high?.value) return null;
   const isHyphenated =
     mark.text === '-' && isInteger(low) && areAdjacent(low, mark) && areAdjacent(mark, high);
@@ -53,7 +72,9 @@ function joinRange([low, mark, high, next]: Token[]): Join | null {
   if (mark.text !== '~' && !isHyphenated && !isListed) return null;
 
   const isAscending = low.value.amount.lessThan(high.value.amount);
+  const endsLabel = previous?.kind === 'word' && next?.syntaxRole !== 'infix';
   const isRange =
+    (isAscending && isHyphenated && isInteger(high, 2) && endsLabel) ||
     (isAscending && (high.kind === 'count' || isQuantity(high))) ||
     (isInteger(high, 2) &&
       ((isQuantity(low) && areAdjacent(low, mark)) ||
@@ -85,13 +106,14 @@ export function joinAmounts(line: LineContext, tokens: Token[]): void {
     const join =
       joinQuantities(lookaheadTokens) ??
       joinMixedNumber(lookaheadTokens) ??
-      joinRange(lookaheadTokens) ??
+      joinBareHours(lookaheadTokens, tokens[index - 1]) ??
+      joinRange(lookaheadTokens, tokens[index - 1]) ??
       joinRoundingStep(lookaheadTokens);
     if (!join) continue;
     const parts = lookaheadTokens.slice(0, join.tokenCount);
     const token = createToken(join.kind, line.text, parts[0].start, parts[parts.length - 1].end);
     token.value = join.value;
-    token.errorCause = parts.find((part) => part.errorCause)?.errorCause ?? null;
+    token.errorCause = parts.find((part) => part.errorCause)?.errorCause ?? join.errorCause ?? null;
     tokens.splice(index, parts.length, token);
   }
 }

@@ -1,10 +1,13 @@
 import { isUpperCaseAt } from '../normalize';
-import { isHiragana } from '../tokenize/characters';
+import { isDigit, isHiragana } from '../tokenize/characters';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areAdjacent,
+  endsOperand,
   findArithmeticNeighbor,
+  getNeighbors,
   hasLeadingZero,
+  isPlainNumber,
   isEnglishWord,
   isInteger,
   isMoney,
@@ -13,10 +16,17 @@ import {
   isQuantity,
   type Neighbor,
 } from '../tokenize/tokenQueries';
-import { COUNT_VERBS, PREPOSITIONS, UNCOUNTED_WORDS } from '../vocabulary/contextWords';
+import {
+  COUNT_VERBS,
+  PREPOSITIONS,
+  PRICE_TRAILING_WORDS,
+  UNCOUNTED_WORDS,
+} from '../vocabulary/contextWords';
 import { isDiscountLabel } from '../vocabulary/labels';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
+/** A gauge in mm, or several days or weeks with the unit in the singular. */
+const ATTRIBUTIVE_QUANTITY = /^\d\d?mm$|^(?!1 )\d+ (?:day|week)$/;
 const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
@@ -38,15 +48,28 @@ function countsNoun(line: LineContext, tokens: Token[], index: number): boolean 
   return false;
 }
 
-/** A size inside a Japanese sentence: 和室6畳→洋室, 30分の休憩. */
-function isEmbeddedQuantity(tokens: Token[], index: number): boolean {
-  const [quantity, next, afterNext] = tokens.slice(index, index + 3);
-  if (!isQuantity(quantity) || !areAdjacent(quantity, next)) return false;
-  const joinsWord =
-    (next.text === '→' || next.text === 'の') &&
-    afterNext?.kind === 'word' &&
-    areAdjacent(next, afterNext);
-  return joinsWord || (next.kind === 'word' && /^\d/.test(next.text));
+/** A number that modifies a Japanese word: 30分の休憩, 551の豚まん, 和室6畳→洋室. */
+function modifiesJapaneseWord(tokens: Token[], index: number): boolean {
+  const { token: number, next, afterNext } = getNeighbors(tokens, index);
+  if (!next || !areAdjacent(number, next)) return false;
+  const joinsWord = afterNext?.kind === 'word' && areAdjacent(next, afterNext);
+  if (isPlainNumber(number)) return joinsWord && next.text === 'の';
+  if (!isQuantity(number)) return false;
+  return (
+    (joinsWord && '→の'.includes(next.text)) || (next.kind === 'word' && isDigit(next.text, 0))
+  );
+}
+
+/** A quantity that modifies an English noun: 17mm socket, 52 week challenge. */
+function modifiesEnglishNoun(tokens: Token[], index: number): boolean {
+  const { previous, token, next } = getNeighbors(tokens, index);
+  return (
+    next?.kind === 'word' &&
+    isEnglishWord(next) &&
+    !PRICE_TRAILING_WORDS.has(next.text) &&
+    previous?.syntaxRole !== 'infix' &&
+    ATTRIBUTIVE_QUANTITY.test(token.text)
+  );
 }
 
 /** A percentage that describes the words after it: "10% deposit due on signing". */
@@ -57,15 +80,14 @@ function isDescriptivePercent(tokens: Token[], index: number): boolean {
     next?.kind === 'word' &&
     isEnglishWord(next) &&
     !isDiscountLabel(next.text) &&
-    (index === 0 || tokens[index - 1].syntaxRole === 'text')
+    (index === 0 || tokens[index - 1].syntaxRole === 'text' || isQuantity(tokens[index - 1]))
   );
 }
 
 function isCount(line: LineContext, tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!isInteger(token)) {
-    return isEmbeddedQuantity(tokens, index) || isDescriptivePercent(tokens, index);
-  }
+  if (modifiesJapaneseWord(tokens, index)) return true;
+  if (!isInteger(token)) return isDescriptivePercent(tokens, index);
   // A digit that touches a particle is inside a Japanese sentence: 5のつく日.
   const precedesParticle =
     areAdjacent(token, tokens[index + 1]) && isHiragana(tokens[index + 1].text, 0);
@@ -80,7 +102,9 @@ function isCount(line: LineContext, tokens: Token[], index: number): boolean {
 /** Marks numbers that are amounts only inside arithmetic, such as counts of a noun and 0042. */
 export function markCounts(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
-    if (token.kind === 'amount' && isCount(line, tokens, index)) setKind(token, 'count');
+    if (token.kind !== 'amount') return;
+    if (modifiesEnglishNoun(tokens, index)) setKind(token, 'literal');
+    else if (isCount(line, tokens, index)) setKind(token, 'count');
   });
 }
 
@@ -93,7 +117,8 @@ function isInsideArithmetic(tokens: Token[], index: number): boolean {
   const right = findArithmeticNeighbor(tokens, index, 1);
   // In "198円 + 卵 10個入り 268円" the count belongs to the label of the second term.
   if ((left?.kind === 'plus' || left?.kind === 'minus') && isPrice(right)) {
-    return !tokens.slice(0, index).some(isMoney(right) ? isMoney : isPrice);
+    const before = tokens.slice(0, index);
+    return before.some(endsOperand) && !before.some(isMoney(right) ? isMoney : isPrice);
   }
   if (expectsOperand(left) && left?.kind !== 'discount') return true;
   return (

@@ -1,5 +1,5 @@
-import { isUpperCaseAt, type NormalizedLine } from '../normalize';
-import { setKind, type Token } from '../tokenize/token';
+import { isUpperCaseAt } from '../normalize';
+import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areAdjacent,
   endsInCents,
@@ -11,8 +11,10 @@ import {
   isPercent,
   isPrice,
   isQuantity,
+  joinTokenTexts,
 } from '../tokenize/tokenQueries';
 import { negateValue } from '../values/arithmetic';
+import { isPaymentLabel } from '../vocabulary/labels';
 
 /** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
 function isItemDetail(tokens: Token[], index: number): boolean {
@@ -25,26 +27,54 @@ function isItemDetail(tokens: Token[], index: number): boolean {
   );
 }
 
+/** Nobody subtracts 18,000円 from the 12 of "iPhone 12". */
+function isModelNumber(tokens: Token[], index: number, price: Token): boolean {
+  const number = tokens[index];
+  return (
+    isInteger(number, 2) &&
+    tokens[index - 1]?.kind === 'word' &&
+    isMoney(price) &&
+    Boolean(price.value?.amount.greaterThan(number.text))
+  );
+}
+
+/** "Dinner $45 - Sam" and "Dinner 45 - paid by card" end in a remark, unlike "Left 500 - rent". */
+function precedesRemark(line: LineContext, tokens: Token[], index: number): boolean {
+  const words = tokens.slice(index + 1);
+  if (index < 2 || words[0]?.kind !== 'word') return false;
+  const isUnboundText = (token: Token): boolean =>
+    token.syntaxRole === 'text' && !line.getBindingKind(token.text);
+  if (!words.every(isUnboundText) || line.getBindingKind(joinTokenTexts(words))) return false;
+  return (
+    words.length > 2 ||
+    isPaymentLabel(words[0].text) ||
+    isPaymentLabel(words[words.length - 1].text) ||
+    (isMoney(tokens[index - 1]) && isUpperCaseAt(line, words[0].start))
+  );
+}
+
 function markSpacedDash(tokens: Token[], index: number): void {
   const [number, dash, next] = tokens.slice(index - 1, index + 2);
   const price = findArithmeticNeighbor(tokens, index, 1);
   if (isItemDetail(tokens, index - 1)) {
-    const precedesRemark =
+    const precedesText =
       number.kind === 'count' && next?.syntaxRole === 'text' && price?.kind !== 'count';
-    if (isMoney(price) || precedesRemark) setKind(dash, 'punctuation');
+    if (isMoney(price) || precedesText || (isQuantity(number) && price && endsInCents(price))) {
+      setKind(dash, 'punctuation');
+    }
     return;
   }
   if (!isInteger(number) || tokens[index - 2]?.kind !== 'word' || !price?.value?.currency) return;
   if (price.value.currency !== '¥') {
     // Whoever subtracts dollars marks both amounts, so the 574 of "Trainers 574 - $70" is a label.
     setKind(dash, 'punctuation');
-  } else if (isInteger(number, 2) && price.value.amount.greaterThan(number.text)) {
+  } else if (isModelNumber(tokens, index - 1, price)) {
     // 円 may follow only the last term of a subtraction, so "号数 9 - 799円" has two readings.
     dash.errorCause = 'ambiguousDash';
   }
 }
 
-function markAttachedDash(line: NormalizedLine, tokens: Token[], index: number): void {
+function markAttachedDash(line: LineContext, tokens: Token[], index: number): void {
   const [number, dash, next] = tokens.slice(index - 1, index + 2);
   // A receipt prints a credit as "COUPON 2.00-".
   if (!next && dash.text === '-' && endsInCents(number) && number.value && isUpperCaseAt(line, 1)) {
@@ -60,17 +90,19 @@ function markAttachedDash(line: NormalizedLine, tokens: Token[], index: number):
 }
 
 /** After a number that is part of the label, the + or - at `index` is not an operator: 牛乳 1L - 228円. */
-export function markDashAfterNumber(line: NormalizedLine, tokens: Token[], index: number): void {
+export function markDashAfterNumber(line: LineContext, tokens: Token[], index: number): void {
   const [number, dash, next] = tokens.slice(index - 1, index + 2);
   if (findArithmeticNeighbor(tokens, index - 1, -1)?.syntaxRole === 'infix') return;
 
   if (areAdjacent(number, dash) && dash.kind !== 'negative') {
     markAttachedDash(line, tokens, index);
   } else if (dash.kind !== 'plus' && areAdjacent(dash, next)) {
-    if (!isItemDetail(tokens, index - 1) || !isPrice(next)) return;
+    if (!isPrice(next)) return;
+    if (!isItemDetail(tokens, index - 1) && !isModelNumber(tokens, index - 1, next)) return;
     setKind(number, 'literal');
     setKind(dash, 'negative');
   } else if (dash.text === '-') {
-    markSpacedDash(tokens, index);
+    if (precedesRemark(line, tokens, index)) setKind(dash, 'punctuation');
+    else markSpacedDash(tokens, index);
   }
 }

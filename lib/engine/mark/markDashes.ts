@@ -39,6 +39,26 @@ function isRightOperand(line: LineContext, tokens: Token[], index: number): bool
   return !mayJoinLabel || line.getBindingKind(tokens[index].text) !== undefined;
 }
 
+/** Whether the line's first number is at `index` and is a count, or a factor of money: 14 x $6. */
+function startsPrice(tokens: Token[], index: number): boolean {
+  if (isMoney(tokens[index])) return true;
+  if (findArithmeticNeighbor(tokens, index - 1, -1)) return false;
+  const operator = findArithmeticNeighbor(tokens, index, 1);
+  const isFactor =
+    isAmount(tokens[index]) && (operator?.kind === 'times' || operator?.kind === 'at');
+  return tokens[index]?.kind === 'count' || (isFactor && tokens.slice(index).some(isMoney));
+}
+
+/** The second dash of "$2,400 - $385 tax - $120 pension" is a minus, like the first. */
+function followsSubtraction(tokens: Token[], index: number): boolean {
+  const term = findArithmeticNeighbor(tokens, index, -1);
+  return (
+    term !== undefined &&
+    isMoney(term) &&
+    tokens[tokens.lastIndexOf(term, index) - 1]?.kind === 'minus'
+  );
+}
+
 /** After a word, + or - is a sign (値引 -50), a separator (Tea - $3) or an operator (prise - 25%). */
 function markDashAfterWord(line: LineContext, tokens: Token[], index: number): void {
   const [word, dash, next] = tokens.slice(index - 1, index + 2);
@@ -64,10 +84,14 @@ function markDashAfterWord(line: LineContext, tokens: Token[], index: number): v
   ) {
     // Disney+ 990
     setKind(dash, 'punctuation');
-  } else if (isMoney(next) && dash.text === '-') {
+  } else if (
+    dash.text === '-' &&
+    startsPrice(tokens, index + 1) &&
+    !followsSubtraction(tokens, index)
+  ) {
     const isWholeLabel = tokens[index - 2]?.kind !== 'word' || !isEnglishWord(word);
-    if (bindingKind === 'label' && isWholeLabel) dash.errorCause = 'ambiguousDash';
-    else setKind(dash, 'punctuation');
+    if (bindingKind !== 'label' || !isWholeLabel) setKind(dash, 'punctuation');
+    else if (isMoney(next)) dash.errorCause = 'ambiguousDash';
   }
 }
 

@@ -1,8 +1,7 @@
-import { DAY, MONTH, RECENT_YEAR } from '../tokenize/literalPatterns';
-import { createToken, type LineContext, setKind, type Token } from '../tokenize/token';
+import { DAY, MONTH } from '../tokenize/literalPatterns';
+import { createToken, type LineContext, type Token } from '../tokenize/token';
 import {
   areAdjacent,
-  getNeighbors,
   isAmount,
   isEnglishWord,
   isInteger,
@@ -14,7 +13,6 @@ import {
 import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
 
 const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
-const TITLE_YEAR = new RegExp(`^${RECENT_YEAR}$`);
 const USUAL_DIVISOR = /^(?:[1-9]|1[026])$/;
 /** A month, a slash and a day. */
 const DATE_TOKEN_COUNT = 3;
@@ -74,6 +72,7 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
+  if (word?.kind === 'open') return after[0]?.kind === 'word';
   if (
     word &&
     word.syntaxRole !== 'text' &&
@@ -112,21 +111,10 @@ function isDate(line: LineContext, candidate: Candidate): boolean {
   return precedesLabel || !isInteger(date[2]);
 }
 
-/** Budget 2027, 家計簿 2027/1, Budget 2026-27. */
-function markTitleYear(line: LineContext, tokens: Token[], index: number): void {
-  const { token, next, afterNext } = getNeighbors(tokens, index);
-  const isPeriod =
-    areAdjacent(token, next) && '/-'.includes(next?.text ?? ' ') && isInteger(afterNext, 2);
-  const end = index + (isPeriod ? DATE_TOKEN_COUNT : 1);
-  if (!isTitle(line, tokens.slice(0, index), tokens.slice(end))) return;
-  for (const part of tokens.slice(index, end)) setKind(part, 'literal');
-}
-
-/** Marks a month/day that is not a division, and the year of a title. */
+/** Marks a month/day that is not a division. */
 export function markDates(line: LineContext, tokens: Token[]): void {
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
-    if (line.isFirstLine && TITLE_YEAR.test(token.text)) markTitleYear(line, tokens, index);
     if (!startsMonthAndDay(line, tokens, index)) continue;
 
     const end =

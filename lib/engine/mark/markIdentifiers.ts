@@ -3,96 +3,126 @@ import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areAdjacent,
   getNeighbors,
+  hasLeadingZero,
   isEnglishWord,
   isInteger,
-  isQuantity,
+  isPlainNumber,
   isYear,
   type Neighbor,
 } from '../tokenize/tokenQueries';
+import { APPROXIMATION_WORDS } from '../vocabulary/contextWords';
 import {
   ADDRESS_WORD,
-  APPROXIMATION_WORDS,
+  CODE_ENDINGS,
   CODE_WORDS,
   CONTACT_WORDS,
-  IDENTIFIER_ENDINGS,
-  IDENTIFIER_WORDS,
-  OPENING_HOURS_WORDS,
-  ORDINAL_WORDS,
+  DOCUMENT_WORDS,
+  isIndexAfter,
   PURCHASABLE_WORDS,
-  ROOM_WORDS,
-  YEAR_LEADING_WORDS,
-} from '../vocabulary/contextWords';
+} from '../vocabulary/identifiers';
+import { hasEnding } from '../vocabulary/spellingTable';
 
 import { isCalculated } from './isCalculated';
 
-const MIN_CODE_LENGTH = 7;
-const CITY_STATE_AND_ZIP_CODE = /[a-z],? [a-z]{2} \d{5}$/;
+const MIN_DOCUMENT_NUMBER_LENGTH = 7;
+const CITY_STATE_AND_ZIP_CODE = /[a-z],? (?:[a-z]{2} \d{5}|(?:nsw|vic|qld|wa|sa|tas|act) \d{4})$/;
+const DIGIT_GROUP = /^\d+$/;
+
+function isDigitGroup(token: Neighbor): boolean {
+  return token !== undefined && DIGIT_GROUP.test(token.text);
+}
+
+/** Returns the end of the code at `start`. A single group after a space is a price, not part of it. */
+function findCodeEnd(tokens: Token[], start: number): number {
+  let end = start + 1;
+  if (isDigitGroup(tokens[end]) && isDigitGroup(tokens[end + 1])) {
+    while (isDigitGroup(tokens[end])) end++;
+  }
+  while (
+    tokens[end]?.kind === 'minus' &&
+    areAdjacent(tokens[end - 1], tokens[end]) &&
+    /^\d/.test(tokens[end + 1]?.text)
+  ) {
+    end += 2;
+  }
+  return end;
+}
 
 /** 注文番号 1234, Invoice 2027-14, 中央区1-12-8, TX 78701. */
-function isCode(line: LineContext, word: Token, number: Token, next: Neighbor): boolean {
-  const isHyphenated = next?.kind === 'minus' && areAdjacent(number, next);
-  if (CODE_WORDS.has(word.text)) {
+function isCode(line: LineContext, tokens: Token[], index: number, word: Token): boolean {
+  const number = tokens[index];
+  const hasGroups = findCodeEnd(tokens, index) > index + 1;
+  if (DOCUMENT_WORDS.has(word.text)) {
+    const startsTitle = line.isFirstLine && word.start === 0;
     return (
-      isHyphenated ||
-      (line.isFirstLine && word.start === 0) ||
-      number.text.length >= MIN_CODE_LENGTH
+      isInteger(number) &&
+      (hasGroups || startsTitle || number.text.length >= MIN_DOCUMENT_NUMBER_LENGTH)
     );
   }
-  const isZipCode =
-    CITY_STATE_AND_ZIP_CODE.test(line.text.slice(Math.max(0, word.start - 3), number.end)) &&
-    isUpperCaseAt(line, word.start + 1);
+  if (!isDigitGroup(number)) return false;
+  if (hasEnding(line.text, CODE_ENDINGS, word.end)) return true;
+  if (CODE_WORDS.has(word.text) && (hasGroups || !isInteger(number, 2))) return true;
+  if (hasGroups && isInteger(number, 2) && tokens[index + 1].kind === 'minus') {
+    return ADDRESS_WORD.test(word.text) || isIndexAfter(word.text, number.text);
+  }
   return (
-    isZipCode ||
-    (IDENTIFIER_WORDS.has(word.text) && !isInteger(number, 2)) ||
-    IDENTIFIER_ENDINGS.some((ending) => line.text.endsWith(ending, word.end)) ||
-    (isHyphenated &&
-      isInteger(number, 2) &&
-      (ADDRESS_WORD.test(word.text) || ORDINAL_WORDS.has(word.text)))
+    CITY_STATE_AND_ZIP_CODE.test(line.text.slice(Math.max(0, word.start - 3), number.end)) &&
+    isUpperCaseAt(line, word.start + 1)
   );
 }
 
 /** Day 2, Room 614, since 2019, and the end of a title such as "スキー旅行 白馬47". */
 function isIndex(line: LineContext, tokens: Token[], index: number, word: Token): boolean {
   const number = tokens[index];
-  if (YEAR_LEADING_WORDS.has(word.text) && isYear(number)) return true;
   const isLastToken = index === tokens.length - 1;
   const endsLongLabel =
     word === tokens[index - 1] && tokens[index - 2]?.kind === 'word' && isLastToken;
   if (line.isFirstLine && endsLongLabel && areAdjacent(word, number)) return isInteger(number, 2);
+  // 先生1 学生12人
+  const precedesCount = tokens[index + 1]?.kind === 'count';
+  if (isInteger(number, 1) && areAdjacent(word, number) && precedesCount) return true;
+  if (!isIndexAfter(word.text, number.text)) return false;
+  if (!isLastToken || !isInteger(number) || isInteger(number, 1)) return true;
   // The last word of a longer label does not hide a price: Piano lesson 45.
-  if (!line.isFirstLine && endsLongLabel && isEnglishWord(word) && !isInteger(number, 1)) {
-    return false;
+  if (!line.isFirstLine && endsLongLabel && isEnglishWord(word)) {
+    const isFlightNumber = !isInteger(number, 2) && isUpperCaseAt(line, word.start + 1);
+    return isFlightNumber || isYear(number);
   }
-  if (isLastToken && PURCHASABLE_WORDS.has(word.text) && !isInteger(number, 1)) return false;
-  if (ROOM_WORDS.has(word.text)) return !number.text.endsWith('0');
-  return ORDINAL_WORDS.has(word.text) && isInteger(number, 2);
+  // A line of indexes has no price: aisle 14 bin 22.
+  const followsIndex = tokens[index - 2]?.kind === 'literal' && isDigitGroup(tokens[index - 2]);
+  return followsIndex || !PURCHASABLE_WORDS.has(word.text);
 }
 
-function isIdentifier(line: LineContext, tokens: Token[], index: number): boolean {
-  const { previous, token: number, next } = getNeighbors(tokens, index);
-  if (!previous) return false;
+/** Returns the word that decides how the number at `index` is read. */
+function findLeadingWord(tokens: Token[], index: number): Neighbor {
+  const { previous } = getNeighbors(tokens, index);
+  if (!previous) return undefined;
   const isSeparated = previous.kind === 'punctuation' || APPROXIMATION_WORDS.has(previous.text);
   const word = isSeparated ? tokens[index - 2] : previous;
-  if (word?.kind !== 'word' && word?.kind !== 'count') return false;
-  if (isQuantity(number)) return OPENING_HOURS_WORDS.has(word.text);
-  if (!isInteger(number)) return false;
-  if (isCode(line, word, number, next)) return true;
-  return (
-    previous.text !== ':' && isIndex(line, tokens, index, word) && !isCalculated(tokens, index)
-  );
+  return word?.kind === 'word' || word?.kind === 'count' ? word : undefined;
+}
+
+/** Returns how many tokens from `index` are one identifier, or 0. */
+function countIdentifierTokens(line: LineContext, tokens: Token[], index: number): number {
+  const word = findLeadingWord(tokens, index);
+  if (!word) return 0;
+  if (isCode(line, tokens, index, word)) return findCodeEnd(tokens, index) - index;
+  const isLoneIndex =
+    tokens[index - 1].text !== ':' &&
+    isIndex(line, tokens, index, word) &&
+    !isCalculated(tokens, index);
+  return isLoneIndex ? 1 : 0;
 }
 
 /** Marks numbers that the word before them makes text. */
 export function markIdentifiers(line: LineContext, tokens: Token[]): void {
   const isContactLine = tokens.some((token) => CONTACT_WORDS.has(token.text));
   tokens.forEach((token, index) => {
-    if (token.kind !== 'amount') return;
-    if (!(isContactLine && isInteger(token)) && !isIdentifier(line, tokens, index)) return;
-    setKind(token, 'literal');
-    for (let end = index + 1; tokens[end]?.kind === 'minus' && tokens[end + 1]?.value; end += 2) {
-      if (!areAdjacent(tokens[end - 1], tokens[end])) break;
-      setKind(tokens[end], 'literal');
-      setKind(tokens[end + 1], 'literal');
-    }
+    if (!isPlainNumber(token) && !(token.kind === 'count' && hasLeadingZero(token))) return;
+    const end =
+      isContactLine && isInteger(token)
+        ? findCodeEnd(tokens, index)
+        : index + countIdentifierTokens(line, tokens, index);
+    for (const part of tokens.slice(index, end)) setKind(part, 'literal');
   });
 }

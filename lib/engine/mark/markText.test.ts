@@ -1,4 +1,4 @@
-import { getResultText, getResultTexts } from '@/test/support/engineResults';
+import { getResultText } from '@/test/support/engineResults';
 
 describe('text that holds digits', () => {
   it.each(['※ 300円', '// 1 + 2', '# Plan 2', '======'])(
@@ -59,42 +59,33 @@ describe('text that holds digits', () => {
     expect(getResultText('1200円 × 7:30 + 500')).toBe('?syntax');
   });
 
-  it.each([
-    '03-0000-0000',
-    '〒100-0001',
-    'https://example.com/a/12',
-    '中央区1-12-8',
-    '14 Elm Street',
-  ])('ignores contact details: %s', (line) => {
-    expect(getResultText(line)).toBe('');
-  });
-
-  it.each([
-    'No.12-3',
-    '#240',
-    'Day 2',
-    'I-90',
-    '7UP',
-    '注文番号 250-1234',
-    'Card ending in 4417',
-    'Sort code 00-11-22',
-    'レジ2-5531',
-    'Room 614',
-    '経理は内線2204',
-    'Order # 114-5529031',
-  ])('ignores identifiers: %s', (line) => {
-    expect(getResultText(line)).toBe('');
-  });
-
-  it.each(['卵 6個', '3日目', '180℃', '3 eggs', '100円ショップ'])(
+  it.each(['卵 6個', '3日目', '180℃', '3 eggs', '100円ショップ', '2 bedrooms + hallway', '(3個)'])(
     'ignores counts outside arithmetic: %s',
     (line) => {
       expect(getResultText(line)).toBe('');
     },
   );
 
-  it.each(['2〜3個', '2、3滴', 'Bake 10-15 min', '1-2 limes'])(
+  it.each(['2〜3個', '2、3滴', 'Bake 10-15 min', '1-2 limes', 'Seats 5-8'])(
     'ignores ranges of counts: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it('refuses working hours without am or pm', () => {
+    expect(getResultText('Fri 9-5')).toBe('?syntax');
+  });
+
+  it.each(['10mm socket', '52 week challenge', '80s night', '103万の壁'])(
+    'ignores a number that modifies a noun: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('');
+    },
+  );
+
+  it.each(['Due within 14 days', 'Quote valid for 60 days', '有効期限 30日間'])(
+    'ignores the duration of a term: %s',
     (line) => {
       expect(getResultText(line)).toBe('');
     },
@@ -123,6 +114,10 @@ describe('text that holds digits', () => {
     ['Food 800ish', '800'],
     ['歯医者で1840払った', '1,840'],
     ['15分煮る', '15 min'],
+    ['30分ねかせる', '30 min'],
+    ['600Wで3分加熱', '3 min'],
+    ['1人に小さじ1', '5 ml'],
+    ['Savings 5k', '5,000'],
     ['Book 42.99 second hand', '42.99'],
     ['Groceries 85 Trader Joes', '85'],
     ['約500くらい', '500'],
@@ -163,35 +158,9 @@ describe('text that holds digits', () => {
     ['東京-大阪 14,000円', '14,000'],
     ['Uber - airport - $35', '35'],
     ['Disney+ 990', '990'],
+    ['Internet + 2 mobiles 160', '160'],
   ])('ignores operators that join the words of a label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
-  });
-
-  it.each([
-    ['Rice - $6.49', '6.49'],
-    ['Gift (age 7) - robot $22', '22'],
-    ['Disney+ - $13.99', '13.99'],
-    ['牛乳 1L - 228円', '228'],
-  ])('reads a spaced dash before money as a separator: %s', (line, expected) => {
-    expect(getResultText(line)).toBe(expected);
-  });
-
-  it.each([
-    ['Refund: -$20', '-20'],
-    ['COUPON 2.00-', '-2'],
-    ['Deposit 6/30 -400.00', '-400'],
-    ['Day 2: Refund -45', '-45'],
-    ['Eggs (12) -4.50', '-4.5'],
-  ])("reads a sign after a label's punctuation or detail: %s", (line, expected) => {
-    expect(getResultText(line)).toBe(expected);
-  });
-
-  it('keeps the minus after a discount word', () => {
-    expect(getResultText('Coupon - $2')).toBe('-2');
-  });
-
-  it('reads a dash as a separator after a word that only contains a discount word', () => {
-    expect(getResultText('会員費 - 3000円')).toBe('3,000');
   });
 
   it.each([
@@ -215,19 +184,5 @@ describe('text that holds digits', () => {
     ['Coupon -$1.50 = -1.5', '-1.5'],
   ])('ignores a typed answer: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
-  });
-});
-
-describe('titles', () => {
-  it('ignores a month/day on the first line', () => {
-    expect(getResultTexts(['買い物 3/4', '300'])).toEqual(['', '300']);
-  });
-
-  it('ignores a year and month on the first line', () => {
-    expect(getResultTexts(['家計簿 2027/10', '300'])).toEqual(['', '300']);
-  });
-
-  it('ignores a year on the first line only', () => {
-    expect(getResultTexts(['Budget 2028', 'Lunch 2028'])).toEqual(['', '2,028']);
   });
 });

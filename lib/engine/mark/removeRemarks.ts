@@ -80,10 +80,12 @@ function isRemarkOnAmount(line: LineContext, group: Group, amount: Token): boole
 /** 新年会(6人) is a remark. In "ランチ (800+400)" the parentheses hold the line's only arithmetic. */
 function isRemarkOnLabel(line: LineContext, group: Group): boolean {
   const { before, inner, after } = group;
-  const containsText = inner.some((token) => token.syntaxRole === 'text');
+  const isText = ({ syntaxRole, kind }: Token): boolean =>
+    syntaxRole === 'text' || kind === 'count';
+  const containsText = inner.some((token) => token.syntaxRole === 'text') || inner.every(isText);
   if (containsText && !containsOperator(group) && after[0]?.text === '-') return true;
   if (precedesOperator(line, group) || after[0]?.syntaxRole === 'postfix') {
-    return inner.every((token) => token.syntaxRole === 'text' || token.kind === 'count');
+    return inner.every(isText);
   }
   if (before.length === 0) return containsText && !containsOperator(group);
   return containsText || !containsOperator(group) || before.some(isPrice) || after.some(isPrice);

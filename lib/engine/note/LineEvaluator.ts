@@ -4,12 +4,13 @@ import { type Outcome, runAction } from '../evaluate/runAction';
 import type { Binding, Scope } from '../evaluate/scope';
 import { SumAccumulator } from '../evaluate/SumAccumulator';
 import { parseSource } from '../parse/parseSource';
-import type { Statement } from '../parse/statement';
+import type { Condition, Statement } from '../parse/statement';
 import type { BindingKind } from '../tokenize/token';
 import type { AppliedTax, CalculationSettings, Diagnostic, LineResult } from '../types';
 import { areValuesEqual, type Value } from '../values/value';
 
 import { createLineResult, getOnlyTax } from './createLineResult';
+import { hasMarkedPrices } from './hasMarkedPrices';
 import type { Dependency, LineRecord } from './lineRecord';
 
 const RULED_LINE = /^\s*[^\s\wぁ-鿿]{3,}\s*$/;
@@ -31,8 +32,12 @@ export class LineEvaluator implements Scope {
   appliedTaxes: AppliedTax[] = [];
   private dependencies: Dependency[] = [];
   private readsAccumulator = false;
+  private hasMarkedPrices: boolean | undefined;
 
-  constructor(readonly settings: CalculationSettings) {}
+  constructor(
+    readonly settings: CalculationSettings,
+    private readonly lines: string[],
+  ) {}
 
   getBinding(name: string): Binding | undefined {
     const binding = this.bindings.get(name);
@@ -43,6 +48,14 @@ export class LineEvaluator implements Scope {
   getAccumulator(): SumAccumulator {
     this.readsAccumulator = true;
     return this.accumulator;
+  }
+
+  checkCondition(condition: Condition): boolean {
+    // Reading the accumulator makes the line run on every evaluation, which each condition needs.
+    const accumulator = this.getAccumulator();
+    if (condition !== 'hasMarkedPrices') return accumulator[condition];
+    this.hasMarkedPrices ??= hasMarkedPrices(this.lines);
+    return this.hasMarkedPrices;
   }
 
   /** `previous` is this line's record from the previous evaluation, possibly for another text. */

@@ -49,7 +49,7 @@ export class NoteEvaluation {
     this.firstLineIndex = this.lines.findIndex((text) => text.trim() !== '');
     this.previousRecords = matchRecords(this.lines, previous?.records ?? []);
     this.previousSegment = previous?.lastSegment ?? null;
-    this.evaluator = new LineEvaluator({ ...settings });
+    this.evaluator = new LineEvaluator({ ...settings }, this.lines);
   }
 
   /** Processes up to `lineCount` lines. Returns the result once the whole note is evaluated. */

@@ -2,7 +2,7 @@ import { LineError } from '../errors';
 import type { Assignment } from '../tokenize/lineStructure';
 import { isSumKind } from '../tokenize/token';
 import { getSpan, isPercent, isPrice } from '../tokenize/tokenQueries';
-import { DEDUCTION_LABELS, isPaymentLabel, isRestatementLabel } from '../vocabulary/labels';
+import { isDeductionLabel, isPaymentLabel, isRestatementLabel } from '../vocabulary/labels';
 
 import { createChain } from './expression';
 import { parseExpression } from './parseExpression';
@@ -27,7 +27,7 @@ function parseItem({ run, label }: MarkedLine): Action {
   const expression = parseExpression(run);
   if (label.name === '') return { type: 'value', expression };
   if (isRestatementLabel(label.name)) return { type: 'total', expression };
-  if (DEDUCTION_LABELS.has(label.name) && run.length === 1 && isPrice(run[0])) {
+  if (run.length === 1 && isPrice(run[0]) && isDeductionLabel(label.name)) {
     return {
       type: 'value',
       expression: createChain(expression, [

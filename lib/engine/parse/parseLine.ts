@@ -17,6 +17,7 @@ import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 
 import { checkCounts } from './checkCounts';
 import { parseAction } from './parseAction';
+import { getPriceStyle, requirePriceMark } from './priceStyle';
 import { EMPTY_LABEL, readLabel } from './readLabel';
 import type { Action, MarkedLine, Statement } from './statement';
 
@@ -52,8 +53,11 @@ function createStatement(
   const expressionSpan = run.length > 0 ? getSpan(run) : (sumLabel?.token ?? content);
   const labelName = label.name === '' || SUM_KIND_BY_WORD.has(label.name) ? null : label.name;
   const labelKind = label.isDashed ? 'dashedLabel' : 'label';
+  const priceStyle =
+    action?.type === 'value' && label !== EMPTY_LABEL ? getPriceStyle(marked) : null;
   return {
-    action,
+    action: action && requirePriceMark(action, priceStyle),
+    priceStyle,
     label: assignment ? sliceSource(line, assignment.start, assignment.end) : label.text,
     expressionText: sliceSource(line, expressionSpan.start, expressionSpan.end).trim(),
     expressionSpan,

@@ -27,6 +27,7 @@ function createLineTooLongStatement(source: string): Statement {
     expressionSpan: { start: 0, end: source.length },
     name: findAssignedName(source),
     bindingKind: 'variable',
+    priceStyle: null,
     closes: null,
   };
 }

@@ -17,7 +17,13 @@ export type MarkedLine = {
   assignment: Assignment | null;
 };
 
-type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels';
+export type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels' | 'hasMarkedPrices';
+
+/**
+ * A marked amount has a currency mark, cents or a unit, and a plain one has none. A list of counts,
+ * and a bare number among a few words or in a whole sentence, may be no amount at all.
+ */
+export type PriceStyle = 'marked' | 'plain' | 'counts' | 'inPhrase' | 'inSentence';
 
 /** What a line does once it is evaluated. */
 export type Action =
@@ -28,8 +34,8 @@ export type Action =
   | { type: 'total'; expression: Expression }
   /** A total with an amount typed after it. `fallback` replaces it when the two differ. */
   | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
-  /** Depends on the lines above: 消費税 is a heading at the top of a note. */
-  | { type: 'conditional'; condition: Condition; action: Action; fallback: Action | null }
+  /** Depends on other lines: 消費税 is a heading at the top of a note. */
+  | { type: 'conditional'; condition: Condition; action: Action | null; fallback: Action | null }
   | { type: 'error'; error: LineError };
 
 export type Statement = {
@@ -41,6 +47,8 @@ export type Statement = {
   /** The normalized name by which later lines refer to this one. */
   name: string | null;
   bindingKind: 'variable' | 'label' | 'dashedLabel';
+  /** Null unless the line is a labelled item with a price. */
+  priceStyle: PriceStyle | null;
   /** The range of lines that ends here, even if this line fails. */
   closes: 'section' | 'subtotal' | null;
 };

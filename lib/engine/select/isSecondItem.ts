@@ -1,15 +1,24 @@
 import { isUpperCaseAt, type NormalizedLine } from '../normalize';
+import { isDigit } from '../tokenize/characters';
 import type { Token } from '../tokenize/token';
 import {
   areAdjacent,
   endsInCents,
   isEnglishWord,
   isInteger,
+  isMoney,
   isPrice,
 } from '../tokenize/tokenQueries';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 
 import { hasWordBefore, type Run } from './splitRuns';
+
+const MAX_PRICE_RATIO = 10;
+const YEN_PRICE_ENDING = /[08]$/;
+
+function isYen(tokens: Token[]): boolean {
+  return tokens.some((token) => token.value?.currency === '¥');
+}
 
 /** The 0.38 of ゲルペン0.38 is not a yen price, and beside $9.89 neither 1.5 nor 451 is a price. */
 function couldBePrice({ tokens }: Run, selected: Run): boolean {
@@ -20,8 +29,7 @@ function couldBePrice({ tokens }: Run, selected: Run): boolean {
   }
   const { value } = tokens[0];
   if (!value || value.isPercent) return value !== null;
-  const isYen = selected.tokens.some((token) => token.value?.currency === '¥');
-  if (isYen) return value.amount.isInteger() && value.amount.gte(10);
+  if (isYen(selected.tokens)) return value.amount.isInteger() && value.amount.gte(10);
   return (
     endsInCents(tokens[0]) ||
     (value.amount.isInteger() && (value.amount.lt(100) || !selected.tokens.some(endsInCents)))
@@ -41,13 +49,25 @@ function isInsideEnglishName(line: NormalizedLine, wordBefore: Token, textAfter:
   );
 }
 
-/** In "ピアノ25の練習曲 880円" the number touches its words, and the price does not. */
+/** In "ピアノ25の練習曲 880円" the number touches the next word, and the price does not. */
 function isInsideJapaneseName(number: Token, { tokens, textBefore }: Run): boolean {
   return (
     areAdjacent(number, textBefore[0]) &&
     textBefore[0].kind === 'word' &&
     !areAdjacent(textBefore[textBefore.length - 1], tokens[0])
   );
+}
+
+/** Two items on a line are written alike. "Windows 11 Home ¥16,090" differs in several ways. */
+function countDifferences(wordBefore: Token, number: Token, { tokens, textBefore }: Run): number {
+  const [price] = tokens;
+  const ratio = (price.value?.amount.toNumber() ?? 0) / Number(number.text);
+  return [
+    isMoney(price) && !isDigit(price.text, 0),
+    areAdjacent(wordBefore, number) !== areAdjacent(textBefore.at(-1), price),
+    ratio >= MAX_PRICE_RATIO || ratio <= 1 / MAX_PRICE_RATIO,
+    !isEnglishWord(textBefore.at(-1)) && !YEN_PRICE_ENDING.test(number.text),
+  ].filter(Boolean).length;
 }
 
 /** Whether the unmarked `run` is an item of its own, like パン 150 beside 牛乳 200円. */
@@ -58,9 +78,11 @@ export function isSecondItem(
   selected: Run,
 ): boolean {
   if (!hasWordBefore(run) || !hasWordBefore(selected) || !couldBePrice(run, selected)) return false;
-  const wordBefore = run.textBefore[run.textBefore.length - 1];
+  const wordsBefore = run.textBefore.filter((token) => token.kind === 'word');
+  const wordBefore = wordsBefore[wordsBefore.length - 1];
   if (QUALIFIER_WORDS.has(wordBefore.text)) return false;
   if (!nextRun || run.tokens.length > 1 || !isInteger(run.tokens[0])) return true;
+  if (countDifferences(wordBefore, run.tokens[0], nextRun) > 1) return false;
   return isEnglishWord(wordBefore)
     ? !isInsideEnglishName(line, wordBefore, nextRun.textBefore)
     : !isInsideJapaneseName(run.tokens[0], nextRun);

@@ -1,4 +1,4 @@
-import { getResultText } from '@/test/support/engineResults';
+import { getLastResultText, getResultText } from '@/test/support/engineResults';
 
 describe('expression selection', () => {
   it.each([
@@ -19,6 +19,8 @@ describe('expression selection', () => {
     ['2% milk 3.79', '3.79'],
     ['BEEF 85/15 7.86', '7.86'],
     ['Photo 8x10 12.99', '12.99'],
+    ['ビス 4×30 100本入 420', '420'],
+    ['Stools, 5 for $175', '175'],
   ])('prefers a price to a count in the label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });
@@ -27,10 +29,31 @@ describe('expression selection', () => {
     ['RTX 4060 Ti $380', '380'],
     ['Cassette 11-34T €26.90', '26.9'],
     ['封筒 長3 9800', '9,800'],
+    ['Windows 11 Home ¥16,000', '16,000'],
+    ['渋谷109 福袋 5,500円', '5,500'],
+    ['DOT 4 fluid 12.99', '12.99'],
+    ['529 plan: 50', '50'],
     ['ゲルペン0.38 黒 120円', '120'],
     ['タイヤ 155/65R14 6,000円×4本', '24,000'],
   ])('accepts a number inside a product name: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
+  });
+
+  it.each([
+    ['2 @ $3.49 $6.98', '6.98'],
+    ['コロッケ 単価80円 数量4 金額320円', '320'],
+    ['Hosting 12 8.00 96.00', '96'],
+    ['BANANAS 2.31 lb @ $0.59/lb $1.36', '1.36'],
+  ])('takes the amount that a count and a unit price multiply to: %s', (line, expected) => {
+    expect(getResultText(line)).toBe(expected);
+  });
+
+  it('refuses an amount that its count and unit price do not multiply to', () => {
+    expect(getResultText('2 @ $3.49 $7.50')).toBe('?syntax');
+  });
+
+  it('prefers a calculation with a name to a quantity', () => {
+    expect(getLastResultText(['単価 = 1,000円', '洋室6畳 単価×38㎡'])).toBe('38,000');
   });
 
   it.each(['300 400', '砂糖 100g 塩 5g', '1ドル = 150円'])(
@@ -40,12 +63,16 @@ describe('expression selection', () => {
     },
   );
 
-  it.each(['卵 240 パン 150円', '卵240パン150', 'bread 3 milk $2', 'Forever 21 refund +$30'])(
-    'refuses two items: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('?syntax');
-    },
-  );
+  it.each([
+    '卵 240 パン 150円',
+    '卵240パン150',
+    'bread 3 milk $2',
+    '牛乳198 米2,980円',
+    'りんご 2個 100円 バナナ 200円',
+    'Forever 21 refund +$30',
+  ])('refuses two items: %s', (line) => {
+    expect(getResultText(line)).toBe('?syntax');
+  });
 
   it.each([
     '1、200円',

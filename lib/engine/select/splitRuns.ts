@@ -18,7 +18,9 @@ export function hasWordBefore(run: Run): boolean {
 
 /** A sign starts an amount of its own after = or after a name with a number: Forever 21 refund +$30. */
 function startsAmount(tokens: Token[], index: number, previous: Neighbor): boolean {
-  const followsName = isInteger(previous, 2) && tokens[index - 1].kind === 'word';
+  // 円 may follow only the last term of a sum, so before it only a short integer is part of a name.
+  const maxDigitCount = tokens[index + 1]?.value?.currency === '¥' ? 2 : Infinity;
+  const followsName = isInteger(previous, maxDigitCount) && tokens[index - 1].kind === 'word';
   const isSignedMoney = isSign(tokens[index]) && isMoney(tokens[index + 1]);
   return (
     startsOperand(tokens[index]) ||

@@ -16,7 +16,7 @@ export const JAPANESE_LETTERS = new RegExp(`[${JAPANESE}]{1,64}`, 'y');
 
 /** What continues a Latin word as an identifier: A4, Wi-Fi, I-90, Joe's, v1.2. */
 export const IDENTIFIER_TAIL =
-  /(?:[a-z\d]|[-'&](?=[a-z\d])(?![a-z]+\()|[.,](?=\d)|(?<=-\d+)\/(?=\d)){1,64}/y;
+  /(?:[a-z\d]|[-'&](?=[a-z\d])(?![a-z]+\()|\.(?=\d)|(?<=\d),(?=\d)|(?<=-\d+)\/(?=\d)){1,64}/y;
 
 /** Returns the end of the sticky `pattern`'s match at `index`, or `index` when there is none. */
 export function skipPattern(pattern: RegExp, text: string, index: number): number {

@@ -1,5 +1,6 @@
 import { isLoneX } from '../vocabulary/spellingTable';
-import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
+import { ORDINAL_INFIXES, ORDINAL_SUFFIXES, TIMED_ACTIONS } from '../vocabulary/suffixes';
+import { COOKING_MEASURES } from '../vocabulary/units';
 
 import {
   isDigit,
@@ -13,7 +14,7 @@ import { findIdentifierEnd } from './findIdentifierEnd';
 import { getWordKind, isWordEnd, matchKeyword } from './matchKeyword';
 import { createToken, type LineContext, type Token } from './token';
 
-const JAPANESE_VERB = /^[一-鿿]{1,2}[ぁ-ゖ]{0,2}[うくすむるただ]$/;
+const JAPANESE_VERB = /^(?:だけ|ほど|[くぐ]らい)?[一-鿿]{0,2}[ぁ-ゖ]{0,4}[うくすむるただ]$/;
 const MIN_SENTENCE_AMOUNT = 100;
 
 /** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
@@ -32,11 +33,23 @@ function isOrdinal(suffix: string): boolean {
 
 /** A particle or a verb is no counter: 60万らしい, 1840払った, 15分煮る. */
 function continuesSentence({ value }: Token, letters: string): boolean {
-  if (value?.unit) return value.unit.dimension === 'time' && JAPANESE_VERB.test(letters);
+  if (value?.unit) {
+    return (
+      value.unit.dimension === 'time' && (JAPANESE_VERB.test(letters) || TIMED_ACTIONS.has(letters))
+    );
+  }
   return (
     Boolean(value?.amount.gte(MIN_SENTENCE_AMOUNT)) &&
     (isHiragana(letters, 0) || JAPANESE_VERB.test(letters))
   );
+}
+
+/** A cooking measure starts an amount of its own: 1人に小さじ1. */
+function findSuffixEnd(text: string, start: number): number {
+  const end = skipPattern(JAPANESE_LETTERS, text, start);
+  const measure =
+    isDigit(text, end) && [...COOKING_MEASURES].find((name) => text.endsWith(name, end));
+  return measure ? Math.max(start, end - measure.length) : end;
 }
 
 function readLatinIdentifier(line: LineContext, number: Token): Token {
@@ -56,7 +69,7 @@ export function readAttachedWord(line: LineContext, number: Token, numeralEnd: n
   const isCount = number.kind === 'count';
   if (!isCount && endsAmount(text, number.end)) return number;
 
-  const end = skipPattern(JAPANESE_LETTERS, text, number.end);
+  const end = findSuffixEnd(text, number.end);
   const suffix = text.slice(numeralEnd, end);
   const wordKind = getWordKind(suffix);
   if (wordKind !== 'word' || isOrdinal(suffix)) {

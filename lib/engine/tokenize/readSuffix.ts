@@ -1,7 +1,7 @@
 import { isUpperCaseAt } from '../normalize';
 import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
 import type { Value } from '../values/value';
-import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
+import { isLoneX, matchSpelling, type Spelling } from '../vocabulary/spellingTable';
 import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
@@ -9,6 +9,7 @@ import { isDigit, isLatinLetter, isLetter, skipSpaces } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { endsAmount } from './readAttachedWord';
 import { readNumeral } from './readNumeral';
+import { readConversion } from './readUnitPhrase';
 import type { LineContext } from './token';
 
 const ONE_TENTH = new ExactDecimal('0.1');
@@ -16,6 +17,13 @@ const TENTHS_SUBUNITS = [
   { character: '分', factor: ONE_HUNDREDTH },
   { character: '厘', factor: new ExactDecimal('0.001') },
 ];
+
+function precedesWord(line: LineContext, index: number): boolean {
+  const start = skipSpaces(line.text, index);
+  return (
+    isLatinLetter(line.text, start) && !isLoneX(line.text, start) && !readConversion(line, start)
+  );
+}
 
 function isUnitSpelling(line: LineContext, spelling: string, start: number): boolean {
   const { text } = line;
@@ -27,6 +35,8 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   if (isLatinLetter(text, end + 1) && text[end] === '-') {
     return findIdentifierEnd(line, start, end) === end;
   }
+  // 80s night
+  if (spelling === 's' && isDigit(text, start - 1) && precedesWord(line, end)) return false;
   // 20 in cash, 15 second hand
   if ((spelling !== 'in' && spelling !== 'second') || text[start - 1] !== ' ') return true;
   const nextStart = skipSpaces(text, end);

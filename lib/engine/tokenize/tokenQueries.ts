@@ -1,6 +1,8 @@
-import { isLatinLetter } from '../tokenize/characters';
-import { isSumKind, type Token } from '../tokenize/token';
 import type { Span } from '../types';
+import { YEAR } from '../vocabulary/identifiers';
+
+import { isLatinLetter } from './characters';
+import { isSumKind, type Token } from './token';
 
 /** The neighbours of the first and the last token are undefined. */
 export type Neighbor = Token | undefined;
@@ -64,6 +66,11 @@ export function isPrice(token: Neighbor): boolean {
   return isAmount(token) && !isQuantity(token) && !isPercent(token);
 }
 
+/** A number without a currency mark, a unit or a percent sign. */
+export function isPlainNumber(token: Neighbor): boolean {
+  return isPrice(token) && !isMoney(token);
+}
+
 export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
   return (
     token?.kind === 'amount' &&
@@ -73,7 +80,7 @@ export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
 }
 
 export function isYear(token: Token): boolean {
-  return /^(?:19[5-9]|20[0-3])\d$/.test(token.text);
+  return YEAR.test(token.text);
 }
 
 export function endsInCents(token: Token): boolean {

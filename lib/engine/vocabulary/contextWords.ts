@@ -1,5 +1,5 @@
 // Words that decide how the number beside them is read.
-import { createWordSet, splitWords } from './spellingTable';
+import { createWordSet, hasEnding, splitWords } from './spellingTable';
 
 const PREPOSITION_LIST =
   'for, of, at, by, in, on, with, between, among, until, till, before, after';
@@ -30,53 +30,42 @@ export const QUALIFIER_WORDS = createWordSet(
   `${PREPOSITION_LIST}, room, table, order, invoice, bus, iphone`,
 );
 
-/** A number of at most two digits after one of these is an index: Day 2. */
-export const ORDINAL_WORDS =
-  createWordSet(`day, week, wk, month, year, night, step, chapter, page, part,
-  phase, level, lesson, option, order, item, gate, platform, terminal, exit, aisle, lane, register,
-  table, row, seat, size, route, version, ver, vol, type, model, grade, zone, age, mark, net, serves,
-  makes, no, p, apt, suite, ext, pitch, court, field, bay, stage, tier, season, episode, turns, aged, term, period, quarter, hwy, highway, flat, unit, bin, block, building, 担当, 第, その, レジ, テーブル`);
-
-/** Ordinal words that are also things to pay for, so two digits that end the line are a price. */
-export const PURCHASABLE_WORDS = createWordSet(
-  'item, lesson, night, seat, part, court, pitch, bin',
-);
-
-export const YEAR_LEADING_WORDS = createWordSet(
-  'expires, in, the, her, his, my, our, since, until, year, fy, spring, summer, fall, autumn, winter',
-);
-
-/** Any integer after one of these is an identifier: ID 4821. */
-export const IDENTIFIER_WORDS =
-  createWordSet(`id, p, pp, pin, call, dial, zip, ext, ref, po, apt, suite, auth,
-  confirmation, conf, sku, folio, branch, txn, trans, batch, seq, 担当, 伝票`);
-export const IDENTIFIER_ENDINGS = splitWords(
-  '番号, 内線, 品番, 型番, 4桁, 末尾, last 4, last four, number, ending in, ending, code',
-);
-
-/** A long or hyphenated number after one of these is an identifier, as is any in a title. */
-export const CODE_WORDS =
-  createWordSet(`invoice, estimate, quote, order, receipt, booking, account, acct,
-  routing, tracking, no, 普通, 当座, 口座`);
-
-/** A line with one of these holds contact details, so none of its integers is an amount. */
-export const CONTACT_WORDS = createWordSet('tel, address, 住所, 電話番号');
-
-/** A number after one of these is an identifier unless it is round: Room 614, but Room 120. */
-export const ROOM_WORDS = createWordSet('room, rm');
-
 /** Words that may stand between a number and the word that decides it: makes about 10. */
 export const APPROXIMATION_WORDS = createWordSet('about, around, approx, roughly');
-
-export const ADDRESS_WORD = /[市区町村郡]/;
 
 /** On a line with one of these, the number after "at" or "to" is a temperature. */
 export const OVEN_WORDS = createWordSet('bake, oven, preheat, roast, cook, fry, grill');
 
-/** A time range after one of these is a schedule, not a duration to add. */
-export const OPENING_HOURS_WORDS = createWordSet(
-  'open, opens, closed, 営業, 営業時間, 受付時間, 開館',
+/** After one of these, a quantity is a term or a schedule and not an item: valid for 30 days. */
+export const TERM_WORDS =
+  createWordSet(`open, opens, closed, within, every, valid, returns, expires,
+  warranty`);
+export const TERM_ENDINGS = splitWords('営業, 営業時間, 受付時間, 開館, 有効期限, 有効期間');
+
+/** A first line that ends in one of these names the note: Cafe 54 invoice, 100万円貯金計画. */
+export const TITLE_ENDINGS = splitWords(`budget, invoice, estimate, quote, trip, list, plan, recipe,
+  receipt, challenge, materials, project, party, expenses, costs, timesheet, kitty, diy, メモ, 旅行, 見積,
+  見積もり, 見積書, 請求書, 家計簿, 計画, リスト, 明細, レシート, レシピ, 比較, 見直し, チャレンジ`);
+
+/** Words that label one side of a size: 幅120×奥行60. */
+export const DIMENSION_WORDS = createWordSet(
+  '幅, 横幅, 奥行, 奥行き, 高さ, 縦, 横, 厚さ, 厚み, 深さ, 丈',
 );
+
+/** A product after one of these is a size. */
+export const SIZE_ENDINGS = splitWords('size, dimensions, サイズ, 寸法, 内寸, 外寸');
+
+/** Between working hours and a duration, these subtract: 9:00〜18:00 休憩1時間. */
+export const BREAK_WORDS = createWordSet(
+  '休憩, うち休憩, 休, 昼休み, 昼休憩, break, lunch, unpaid',
+);
+
+/** Words that may separate the unit price, the count and the amount of one item. */
+export const COLUMN_WORDS = createWordSet(
+  '単, 単価, 数量, 金額, 計, で, at, each, ea, qty, total, net',
+);
+
+export const PARTICLES = splitWords('は, が, を, に, で, の, と, から, まで');
 
 export const WEEKDAYS =
   createWordSet(`月, 火, 水, 木, 金, 土, 日, 祝, mon, tue, tues, wed, thu, thur,
@@ -101,12 +90,12 @@ export const QUOTIENT_WORDS = createWordSet(
 );
 
 const DATE_WORDS = createWordSet(
-  '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, paid',
+  '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, exp, page, paid',
 );
 const DATE_WORD_ENDINGS = splitWords(
   '日, 日付, 期限, 納期, 締切, 締め切り, 予定, 予約, 出発, 到着, まで, から',
 );
 
 export function isDateWord(word: string): boolean {
-  return DATE_WORDS.has(word) || DATE_WORD_ENDINGS.some((ending) => word.endsWith(ending));
+  return DATE_WORDS.has(word) || hasEnding(word, DATE_WORD_ENDINGS);
 }

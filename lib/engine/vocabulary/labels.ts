@@ -1,8 +1,13 @@
 // Labels that change what a line does. Each function takes the label's normalized words.
-import { createWordSet, splitWords } from './spellingTable';
+import { createWordSet, hasEnding, splitWords } from './spellingTable';
 
-/** Whole labels that subtract their amount even without a sign: 割引 200円. */
-export const DEDUCTION_LABELS = createWordSet('割引, 割引き, 値引, 値引き, discount');
+/** A label that ends or starts with one of these subtracts its amount even without a sign. */
+const DEDUCTION_ENDINGS = splitWords('割引, 割引き, 割引額, 値引, 値引き, 値引額, discount');
+const DEDUCTION_PREFIXES = createWordSet('less, minus, deduct');
+/** With one of these, the amount is the discounted price: Shoes after discount $40. */
+const DISCOUNTED_PRICE_WORDS = createWordSet(
+  'after, with, w/, before, without, no, at, incl, including',
+);
 
 /** Whole labels whose percentage is a tax on the section: Tax 8%. */
 export const TAX_LABELS = createWordSet('消費税, 消費税等, 税, 外税, tax, sales tax, vat');
@@ -20,43 +25,61 @@ const DISCOUNT_ENDINGS =
   splitWords(`値引, 値引き, 値引額, 割引, 割引き, 割引額, 値下, 値下げ, クーポン,
   クーポン利用, クーポン使用, coupon, coupons, discount, promo, voucher, rebate`);
 const CREDIT_ENDINGS = splitWords('ポイント, ポイント利用, ポイント使用, 返金, 返品, refund');
-const SALE_ENDINGS = splitWords('セール, 会員, 全品, sale, member');
+const SALE_ENDINGS = splitWords('セール, 会員, 全品, 割, 特典, 優待, キャンペーン, sale, member');
 
 /** First words of labels that restate a payment or a part of the total. */
 const RESTATEMENT_WORDS =
   createWordSet(`お預り, お預かり, お預, お預り金, お預かり金, お預り金額, おあずかり,
-  預り, 預かり, お釣り, お釣, おつり, 釣銭, 釣り銭, つり銭, 内, 内税, 内税額, 対象`);
+  預り, 預かり, お釣り, お釣, おつり, 釣銭, 釣り銭, つり銭, 内, 内税, 内税額, 対象, includes, including, incl`);
 /** Words that do so anywhere in a label. うち is a prefix unless hiragana continues it, as in うちわ. */
 const RESTATEMENT_PATTERN =
-  /^うち(?![ぁ-ゖ])|対象額|課税対象|内消費税|change due|cash tend|tendered|you saved/;
+  /^うち(?![ぁ-ゖ])|対象額|課税対象|内消費税|change due|cash tend|tendered|you saved|^of which|^(?:gst|vat|tax) incl/;
 
-/** A label made only of these restates the total directly above it. */
+/** A label that starts with these restates the total directly above it. */
 const PAYMENT_WORDS =
   createWordSet(`現金, 現計, クレジット, クレジットカード, カード, 電子マネー, お支払, お支払い,
-  支払, 支払い, お支払金額, お支払い金額, ご請求額, ご請求金額, 請求額, クレジット支払, paypay, paypay支払, suica,
-  cash, change, card, contactless, visa, mastercard, amex, debit, credit, tend, paid,
+  支払, 支払い, お支払金額, お支払い金額, ご請求額, ご請求金額, 請求額, paypay, suica, pasmo, icoca, nanaco, waon, edy, quicpay,
+ 
+  cash, change, card, contactless, visa, mastercard, amex, debit, credit, tend, tender, paid,
+  discover, eftpos, interac,
   amount, balance, due, by, with`);
 
-function hasEnding(label: string, endings: string[]): boolean {
-  return label.split(/[ :()]/).some((word) => endings.some((ending) => word.endsWith(ending)));
+/** Follows the name of a method: クレジット支払, PayPay決済. */
+const PAYMENT_ENDING = /(?:支払い?|払い|決済|売上)$/;
+
+function hasWordEnding(label: string, endings: string[]): boolean {
+  return label.split(/[ :()]/).some((word) => hasEnding(word, endings));
+}
+
+export function isDeductionLabel(label: string): boolean {
+  const words = label.split(' ');
+  return (
+    DEDUCTION_PREFIXES.has(words[0]) ||
+    (hasEnding(label, DEDUCTION_ENDINGS) && !words.some((word) => DISCOUNTED_PRICE_WORDS.has(word)))
+  );
 }
 
 export function isDiscountLabel(label: string): boolean {
-  return hasEnding(label, DISCOUNT_ENDINGS);
+  return hasWordEnding(label, DISCOUNT_ENDINGS);
 }
 
 /** Whether a dash after the label is a minus and not a separator. */
 export function isNegativeLabel(label: string): boolean {
-  return isDiscountLabel(label) || hasEnding(label, CREDIT_ENDINGS);
+  return isDiscountLabel(label) || hasWordEnding(label, CREDIT_ENDINGS);
 }
 
 /** Whether "10% off" after the label applies to the section and not to one item. */
 export function isSaleLabel(label: string): boolean {
-  return label === '' || hasEnding(label, SALE_ENDINGS);
+  return label === '' || hasWordEnding(label, SALE_ENDINGS);
 }
 
+function isPaymentWord(word: string): boolean {
+  return PAYMENT_WORDS.has(word) || PAYMENT_WORDS.has(word.replace(PAYMENT_ENDING, ''));
+}
+
+/** Later words are ignored, as in "Paid with Visa ending 0000". */
 export function isPaymentLabel(label: string): boolean {
-  return label.split(' ').every((word) => PAYMENT_WORDS.has(word));
+  return label.split(' ', 2).every(isPaymentWord);
 }
 
 export function isRestatementLabel(label: string): boolean {

@@ -14,6 +14,11 @@ export function createWordSet(list: string): Set<string> {
   return new Set(splitWords(list));
 }
 
+/** Whether the part of `text` before `end` has one of `endings`. */
+export function hasEnding(text: string, endings: string[], end = text.length): boolean {
+  return endings.some((ending) => text.endsWith(ending, end));
+}
+
 export function createSpellingTable<Meaning>(rows: [Meaning, string][]): SpellingTable<Meaning> {
   const spellings = rows
     .flatMap(([meaning, list]) => splitWords(list).map((text) => ({ text, meaning })))

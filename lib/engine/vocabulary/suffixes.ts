@@ -15,7 +15,7 @@ const ENGLISH_COUNTERS = `person, adult, child, kid, guest, head, night, month, 
 const OTHER_COUNTERS = `people, ppl, pax, children, guests, nights, months, years, items, units,
   pieces, pcs, sheets, pages, words, copies, points, pts, steps, gallons, calories, kcal, ct, count, p,
   mpg, mph, kwh, kw, watt, watts, volt, volts, amp, amps, mah, mb, gb, tb, mbps, gbps, psi, btu, hp,
-  bed, bath, lumen, lumens, awg, gauge, grit, ply, mil, cu ft, cu yd, sq m, sq yd, sq in, lin ft, linear ft, square feet, cubic, degrees, ℃, ℉, °c, °f, °, ', "`;
+  bed, bath, lumen, lumens, awg, gauge, grit, ply, mil, cu ft, cu yd, cu. ft, cu. yd, sq. ft, sq m, sq yd, sq in, lin ft, linear ft, square feet, cubic, degrees, ℃, ℉, °c, °f, °, ', "`;
 
 /** Nouns that contain a price without stating one, such as 100円ショップ and 500円玉. */
 const PRICE_NOUNS = '円ショップ, 円均一, 円玉, 円札, 円硬貨, 円切手, 円カット, 円寿司';
@@ -51,6 +51,9 @@ export const RATE_WORDS = createSpellingTable([
 export const FILLER_SUFFIXES =
   createWordSet(`ish, くらい, ぐらい, ほど, 程, 程度, 前後, ずつ, です, でした,
   だった, 也, 強, 弱, 以上, 以下, 以内, まで, から, のみ, だけ, は, が, に, も, 対象, 対象額, 軽, 内, 外, 込, 非`);
+
+/** Nouns that act as a verb after a duration: 3分加熱. */
+export const TIMED_ACTIONS = createWordSet('加熱, 焼成, 発酵, 放置, 浸水, 加圧, 勤務, 残業, 作業');
 
 /** A number that one of these directly follows is part of a word: 2次会, 1月分. */
 export const ORDINAL_SUFFIXES = splitWords('次会, 番, 号, 階, 位, 月, 年生, 年度');

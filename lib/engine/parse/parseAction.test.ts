@@ -1,0 +1,68 @@
+import { getLastResultText, getResultTexts, getTotalText } from '@/test/support/engineResults';
+
+it('applies a lone discount to the section', () => {
+  expect(getResultTexts(['2000', '割引 10%', '合計'])).toEqual(['2,000', '-200', '1,800']);
+});
+
+it('applies a lone tax word to the section', () => {
+  expect(getResultTexts(['2000', '消費税', '合計'])).toEqual(['2,000', '200', '2,200']);
+});
+
+it('applies a typed tax rate to the section', () => {
+  expect(getLastResultText(['$30', 'Tax 8.25%'])).toBe('2.47');
+});
+
+it('applies a tip to the subtotal', () => {
+  expect(getResultTexts(['$80', 'Subtotal', 'Tax (5%)', 'Tip 18%'])).toEqual([
+    '80',
+    '80',
+    '4',
+    '14.4',
+  ]);
+});
+
+it('reads a lone tax word above all amounts as a heading', () => {
+  expect(getResultTexts(['消費税', '2000'])).toEqual(['', '2,000']);
+});
+
+it('adds each share of the subtotal', () => {
+  expect(
+    getLastResultText(['$30', 'Subtotal', 'Fee subtotal × 10%', 'Tip subtotal × 20%', 'Total']),
+  ).toBe('39');
+});
+
+it('applies a named discount to the section', () => {
+  expect(getLastResultText(['2000', '早割 10%引き'])).toBe('-200');
+});
+
+it.each(['会員割引 20円', 'Referral discount $20', 'Less deposit 20', 'Credit 20 CR'])(
+  'subtracts a deduction without a sign: %s',
+  (line) => {
+    expect(getTotalText(['100', line])).toBe('80');
+  },
+);
+
+it('adds a price that is stated after its discount', () => {
+  expect(getLastResultText(['Shoes after discount $40'])).toBe('40');
+});
+
+it.each(['値引 200', '値引 -200'])('subtracts the magnitude of the discount line %s', (line) => {
+  expect(getLastResultText([line, '1000 − 値引'])).toBe('800');
+});
+
+it('subtracts a negative variable as typed', () => {
+  expect(getLastResultText(['値引 = -200', '1000 − 値引'])).toBe('1,200');
+});
+
+it.each([
+  'DEBIT TENDER 30.00',
+  'Paid with Visa ending 0000 $30',
+  'nanaco支払 30',
+  'Includes GST $2.73',
+])('does not add a line that restates the total: %s', (line) => {
+  expect(getTotalText(['Tea 30.00', 'TOTAL 30.00', line])).toBe('30');
+});
+
+it('adds an item below a total that starts with a payment word', () => {
+  expect(getTotalText(['Tea $30', 'Total', 'Card for Mum $4'])).toBe('34');
+});

@@ -1,0 +1,55 @@
+import { getLastResultText, getResultTexts, getTotalText } from '@/test/support/engineResults';
+
+const MARKED_ITEMS = ['Tyre $40', 'Tube $8', 'Chain $25'];
+const PLAIN_ITEMS = ['Tyre 40', 'Tube 8', 'Chain 25'];
+const SENTENCE = 'Parts for the old Raleigh 531';
+
+describe('in a note that marks its prices', () => {
+  it.each([SENTENCE, 'save 3 for next year', 'バスは205に乗る'])(
+    'refuses a bare number in a sentence: %s',
+    (line) => {
+      expect(getLastResultText([...MARKED_ITEMS, line])).toBe('?syntax');
+    },
+  );
+
+  it('leaves a sentence above the items out of the total', () => {
+    expect(getTotalText([SENTENCE, ...MARKED_ITEMS])).toBe('73');
+  });
+
+  it('refuses a bare number in a phrase above the first item', () => {
+    expect(getResultTexts(['Bike', 'Blue steel Raleigh 531', ...MARKED_ITEMS])[1]).toBe('?syntax');
+  });
+
+  it.each([
+    ['Bell 12', '12'],
+    ['Rear brake pads 18', '18'],
+    ['Labour at the shop on Friday 150', '150'],
+    ['Spokes for the rear wheel 4 × 3', '12'],
+  ])('counts a price that lacks its mark: %s', (line, expected) => {
+    expect(getLastResultText([...MARKED_ITEMS, line])).toBe(expected);
+  });
+
+  it.each(['9 riders + 2 drivers', '3 bed / 2 bath with a garage'])(
+    'ignores a list of counts: %s',
+    (line) => {
+      expect(getLastResultText([...MARKED_ITEMS, line])).toBe('');
+    },
+  );
+
+  it('divides one count by another', () => {
+    expect(getLastResultText([...MARKED_ITEMS, '24 bars / 6 riders'])).toBe('4');
+  });
+});
+
+it('counts a number in a sentence when the other prices are plain', () => {
+  expect(getLastResultText([...PLAIN_ITEMS, SENTENCE])).toBe('531');
+});
+
+it('counts a number in a sentence when the note mixes both styles', () => {
+  expect(getLastResultText([...MARKED_ITEMS, ...PLAIN_ITEMS, SENTENCE])).toBe('531');
+});
+
+it('treats the units of a recipe as marks', () => {
+  const lines = ['flour 200 g', 'sugar 80 g', 'butter 90 g', 'freeze 3 for next week'];
+  expect(getTotalText(lines)).toBe('370 g');
+});
