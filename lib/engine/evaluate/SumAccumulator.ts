@@ -14,6 +14,8 @@ export class SumAccumulator {
   valueCount = 0;
   errorCount = 0;
   isBelowTotal = false;
+  /** Whether the last total line has a price typed on it, as a receipt's does. */
+  isLastTotalTyped = false;
   /** Whether the last positive item has a dash between its label and its amount. */
   hasDashedLabels = false;
 
@@ -40,6 +42,10 @@ export class SumAccumulator {
 
   get hasValues(): boolean {
     return this.valueCount > 0;
+  }
+
+  get isBelowTypedTotal(): boolean {
+    return this.isBelowTotal && this.isLastTotalTyped;
   }
 
   /** An operand whose own range is empty falls back to the nearest earlier one. */

@@ -112,6 +112,7 @@ describe('money', () => {
 
   it.each([
     ['Rent 148 × 13 weeks', '1,924'],
+    ['Parking 3 days x 18', '54'],
     ['バイト 8h × 1200', '9,600'],
     ['Beef 2 lb x 4.99', '9.98'],
   ])('reads a labelled price times a quantity as money: %s', (line, expected) => {

@@ -13,10 +13,12 @@ import {
   isMoney,
   isPercent,
   isPrice,
+  isTimeRange,
   isQuantity,
   type Neighbor,
 } from '../tokenize/tokenQueries';
 import {
+  CONJUNCTIONS,
   COUNT_VERBS,
   PREPOSITIONS,
   PRICE_TRAILING_WORDS,
@@ -32,11 +34,14 @@ const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
 function countsNoun(line: LineContext, tokens: Token[], index: number): boolean {
   for (const word of tokens.slice(index + 1, index + 1 + MAX_NOUN_PHRASE_LENGTH)) {
-    if (word.kind !== 'word' || PREPOSITIONS.has(word.text)) return false;
+    if (word.kind !== 'word' || PREPOSITIONS.has(word.text) || CONJUNCTIONS.has(word.text)) {
+      return false;
+    }
     if (tokens[index].text === '1') return true;
     // After a label, a capital starts the name of a shop: Groceries 85 Trader Joes.
     if (
       tokens[index - 1]?.kind === 'word' &&
+      !findArithmeticNeighbor(tokens, index, 1) &&
       isUpperCaseAt(line, word.start) &&
       !isUpperCaseAt(line, word.start + 1)
     ) {
@@ -55,6 +60,8 @@ function modifiesJapaneseWord(tokens: Token[], index: number): boolean {
   const joinsWord = afterNext?.kind === 'word' && areAdjacent(next, afterNext);
   if (isPlainNumber(number)) return joinsWord && next.text === 'の';
   if (!isQuantity(number)) return false;
+  // 14-16時に届く
+  if (isTimeRange(number) && next.text.startsWith('に')) return true;
   return (
     (joinsWord && '→の'.includes(next.text)) || (next.kind === 'word' && isDigit(next.text, 0))
   );

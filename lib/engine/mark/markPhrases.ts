@@ -5,6 +5,7 @@ import {
   findArithmeticNeighbor,
   getNeighbors,
   isAdjustment,
+  isInteger,
   isMoney,
   isPercent,
   isPrice,
@@ -14,6 +15,8 @@ import {
   isWordLike,
   type Neighbor,
 } from '../tokenize/tokenQueries';
+import { POSSESSIVES } from '../vocabulary/contextWords';
+import { isIndexAfter } from '../vocabulary/identifiers';
 import { isDiscountLabel } from '../vocabulary/labels';
 
 /** Whether an amount, a name or the label of an earlier line precedes `index`. */
@@ -78,12 +81,22 @@ function hasBaseOnRight(tokens: Token[], index: number): boolean {
   return token.text.startsWith('off') && next?.syntaxRole === 'operand' && !isJapanese;
 }
 
+/** "Away on my 4 off" and "Take exit 23 off I-95" name no discount, unlike "Coupon 5 off". */
+function isSentenceOff(tokens: Token[], index: number): boolean {
+  const [word, number, off] = tokens.slice(Math.max(0, index - 2), index + 1);
+  return (
+    off?.text === 'off' &&
+    isInteger(number, 2) &&
+    (POSSESSIVES.has(word.text) || isIndexAfter(word.text, number.text))
+  );
+}
+
 function markAdjustment(line: LineContext, tokens: Token[], index: number): void {
   const { previous: amount, token } = getNeighbors(tokens, index);
   const operator = tokens[index - 2];
   const isAdjustable =
     amount?.kind === 'name' || (amount?.kind === 'amount' && !isQuantity(amount));
-  if (!isAdjustable || repeatsSign(token, operator)) {
+  if (!isAdjustable || repeatsSign(token, operator) || isSentenceOff(tokens, index)) {
     setKind(token, 'word');
     return;
   }

@@ -13,6 +13,9 @@ const SCALE_FACTOR = /\.(?:25|33|50|66|67|75)$|^[01]\.\d[^9]$/;
 /** A smaller factor may count the periods instead: 20 × 8h is 160 h. */
 const MIN_PRICE_BY_UNIT: Record<string, number | undefined> = { h: 100, day: 10, week: 10 };
 
+/** After a duration, these repeat it over a year: 2 days × 12. */
+const PERIODS_PER_YEAR = new Set(['10', '12', '24', '26', '48', '52', '365']);
+
 function getPeriod(token: Token): Unit | undefined {
   const unit = token.unit ?? token.value?.unit;
   if (unit) return unit.dimension === 'time' ? unit : undefined;
@@ -26,7 +29,7 @@ function isUnitPrice(number: Token, unit: Unit, isFirstFactor: boolean): boolean
   if (endsInCents(number)) return minPrice !== undefined || !SCALE_FACTOR.test(number.text);
   return (
     minPrice !== undefined &&
-    (isFirstFactor || unit.symbol === 'h') &&
+    (isFirstFactor || !PERIODS_PER_YEAR.has(number.text)) &&
     Boolean(number.value?.amount.gte(minPrice))
   );
 }

@@ -2,6 +2,7 @@ import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import { isAmount, isEnglishWord, isInteger, isQuantity, isYear } from '../tokenize/tokenQueries';
 import {
+  CONJUNCTIONS,
   COUNT_LEADING_WORDS,
   OVEN_WORDS,
   PRICE_LEADING_WORDS,
@@ -30,7 +31,7 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   }
   // A line of several fields is a header: "Server: Kim  Guests: 3".
   if (isSmall && tokens.filter((token) => token.text === ':').length > 1) return true;
-  if (wordsAfter.length === 0) return false;
+  if (wordsAfter.length === 0 || CONJUNCTIONS.has(wordsAfter[0].text)) return false;
 
   const nextText = wordsAfter[0].text;
   if (nextText === 'of') return true;

@@ -13,8 +13,8 @@ import { markNames } from './markNames';
 import { markOperators } from './markOperators';
 import { markPhrases } from './markPhrases';
 import { markRates } from './markRates';
-import { markReceiptSymbols } from './markReceiptSymbols';
 import { markSentenceNumbers } from './markSentenceNumbers';
+import { markSeparators } from './markSeparators';
 import { markSizes } from './markSizes';
 import { markTitle } from './markTitle';
 import { removeRemarks } from './removeRemarks';
@@ -49,7 +49,7 @@ export function markText(
   removeTypedAnswer(tokens);
 
   // 4. Decide which symbols belong to the label, which depends on the numbers that remain.
-  if (!isAssignment) markReceiptSymbols(line, tokens);
+  if (!isAssignment) markSeparators(line, tokens);
   if (!isAssignment) markDashes(line, tokens);
   if (!isAssignment || tokens.some(isAmount)) markCountsOutsideArithmetic(tokens);
   if (!isAssignment) {

@@ -156,6 +156,10 @@ export class LineEvaluator implements Scope {
     if (result.kind === 'value' && binding && value?.amount.isPositive()) {
       this.accumulator.hasDashedLabels = binding.kind === 'dashedLabel';
     }
+    if (statement.closes === 'section') {
+      this.accumulator.isLastTotalTyped =
+        statement.action?.type === 'typedTotal' && value?.unit === null;
+    }
     // A receipt's payment lines continue below a rule, but not below other text.
     if (result.kind === 'none' && this.accumulator.isBelowTotal) {
       this.accumulator.isBelowTotal = RULED_LINE.test(result.text);

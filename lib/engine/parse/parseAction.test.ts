@@ -66,3 +66,11 @@ it.each([
 it('adds an item below a total that starts with a payment word', () => {
   expect(getTotalText(['Tea $30', 'Total', 'Card for Mum $4'])).toBe('34');
 });
+
+it('adds a payment that equals a computed total', () => {
+  expect(getTotalText(['100', '200', '合計', '家賃支払 300'])).toBe('600');
+});
+
+it('adds a payment below a total that failed', () => {
+  expect(getLastResultText(['$5', '300円', 'Total $8', 'Card for Mum $4'])).toBe('4');
+});

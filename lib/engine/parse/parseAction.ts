@@ -2,9 +2,14 @@ import { LineError } from '../errors';
 import type { Assignment } from '../tokenize/lineStructure';
 import { isSumKind } from '../tokenize/token';
 import { getSpan, isPercent, isPrice } from '../tokenize/tokenQueries';
-import { isDeductionLabel, isPaymentLabel, isRestatementLabel } from '../vocabulary/labels';
+import {
+  isDeductionLabel,
+  isPaymentLabel,
+  isRestatementLabel,
+  mentionsPayment,
+} from '../vocabulary/labels';
 
-import { createChain } from './expression';
+import { createChain, createSum, type Expression } from './expression';
 import { parseExpression } from './parseExpression';
 import { parseSectionAdjustment } from './parseSectionAdjustment';
 import { parseLabelledSum, parseSumArithmetic, referToLastSubtotal } from './parseSumLine';
@@ -23,6 +28,26 @@ function parseAssignment(
   };
 }
 
+/** Below a total, "Cash" restates it. "Visa ending 0000" and "Card for Mum" do only if they equal it. */
+function parsePayment(label: string, expression: Expression): Action {
+  const fallback: Action = { type: 'value', expression };
+  if (isPaymentLabel(label)) {
+    return {
+      type: 'conditional',
+      condition: 'isBelowTotal',
+      action: { type: 'total', expression },
+      fallback,
+    };
+  }
+  const action: Action = {
+    type: 'typedTotal',
+    expression,
+    sum: createSum('total', expression),
+    fallback,
+  };
+  return { type: 'conditional', condition: 'isBelowTypedTotal', action, fallback };
+}
+
 function parseItem({ run, label }: MarkedLine): Action {
   const expression = parseExpression(run);
   if (label.name === '') return { type: 'value', expression };
@@ -36,14 +61,9 @@ function parseItem({ run, label }: MarkedLine): Action {
       ]),
     };
   }
-  const value: Action = { type: 'value', expression };
-  if (!isPaymentLabel(label.name)) return value;
-  return {
-    type: 'conditional',
-    condition: 'isBelowTotal',
-    action: { type: 'total', expression },
-    fallback: value,
-  };
+  return mentionsPayment(label.name)
+    ? parsePayment(label.name, expression)
+    : { type: 'value', expression };
 }
 
 /** Returns null for a line without a result. Throws LineError for invalid arithmetic. */

@@ -43,6 +43,10 @@ function findClosedRange({ tokens, sumLabel, assignment }: MarkedLine): Statemen
   return CLOSED_RANGES.get(kind) ?? null;
 }
 
+function isItem(action: Action | null): boolean {
+  return (action?.type === 'conditional' ? action.fallback : action)?.type === 'value';
+}
+
 function createStatement(
   line: LineContext,
   marked: MarkedLine,
@@ -53,8 +57,7 @@ function createStatement(
   const expressionSpan = run.length > 0 ? getSpan(run) : (sumLabel?.token ?? content);
   const labelName = label.name === '' || SUM_KIND_BY_WORD.has(label.name) ? null : label.name;
   const labelKind = label.isDashed ? 'dashedLabel' : 'label';
-  const priceStyle =
-    action?.type === 'value' && label !== EMPTY_LABEL ? getPriceStyle(marked) : null;
+  const priceStyle = isItem(action) && label !== EMPTY_LABEL ? getPriceStyle(marked) : null;
   return {
     action: action && requirePriceMark(action, priceStyle),
     priceStyle,

@@ -5,7 +5,7 @@ const PLAIN_ITEMS = ['Tyre 40', 'Tube 8', 'Chain 25'];
 const SENTENCE = 'Parts for the old Raleigh 531';
 
 describe('in a note that marks its prices', () => {
-  it.each([SENTENCE, 'save 3 for next year', 'バスは205に乗る'])(
+  it.each([SENTENCE, '700/25 tyres', 'save 3 for next year', 'バスは205に乗る'])(
     'refuses a bare number in a sentence: %s',
     (line) => {
       expect(getLastResultText([...MARKED_ITEMS, line])).toBe('?syntax');
@@ -46,7 +46,7 @@ it('counts a number in a sentence when the other prices are plain', () => {
 });
 
 it('counts a number in a sentence when the note mixes both styles', () => {
-  expect(getLastResultText([...MARKED_ITEMS, ...PLAIN_ITEMS, SENTENCE])).toBe('531');
+  expect(getLastResultText([...MARKED_ITEMS, 'Bell 12', SENTENCE])).toBe('531');
 });
 
 it('treats the units of a recipe as marks', () => {

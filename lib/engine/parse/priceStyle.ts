@@ -53,6 +53,8 @@ export function getPriceStyle({ tokens, run }: MarkedLine): PriceStyle | null {
   if (wordCount >= MIN_SENTENCE_WORD_COUNT || touchesParticle(before, run, after)) {
     return 'inSentence';
   }
+  // 1000/6000 whetstone
+  if (run.length > 1 && !before.some(isWord) && after.some(isWord)) return 'inSentence';
   if (wordCount < MIN_PHRASE_WORD_COUNT) return 'plain';
   return after.filter(isWord).length > 1 ? 'inSentence' : 'inPhrase';
 }

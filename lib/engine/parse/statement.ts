@@ -17,7 +17,8 @@ export type MarkedLine = {
   assignment: Assignment | null;
 };
 
-export type Condition = 'hasValues' | 'isBelowTotal' | 'hasDashedLabels' | 'hasMarkedPrices';
+export type Condition =
+  'hasValues' | 'isBelowTotal' | 'isBelowTypedTotal' | 'hasDashedLabels' | 'hasMarkedPrices';
 
 /**
  * A marked amount has a currency mark, cents or a unit, and a plain one has none. A list of counts,

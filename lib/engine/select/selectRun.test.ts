@@ -33,6 +33,7 @@ describe('expression selection', () => {
     ['渋谷109 福袋 5,500円', '5,500'],
     ['DOT 4 fluid 12.99', '12.99'],
     ['529 plan: 50', '50'],
+    ['Bach 6 Suites 19.95', '19.95'],
     ['ゲルペン0.38 黒 120円', '120'],
     ['タイヤ 155/65R14 6,000円×4本', '24,000'],
   ])('accepts a number inside a product name: %s', (line, expected) => {

@@ -41,7 +41,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   ratio: '\\d{1,2}(?:[:対]\\d{1,2})+(?![\\d.,])',
   nominalSize: `\\d{1,2}(?:x\\d{1,2}){1,2}(?:"|[ -](?:${SIZED_NOUN})s?\\b|(?= - [$€£]))`,
   lumberSize: '[1-4]x[2-8]s\\b',
-  idiom: '(?:24/7|50/50)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
+  idiom: '(?:24/7|50/50|60/40|70/30|80/20|85/15|93/7)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
   streetAddress: `\\d{1,2}丁目[-−\\d]*|(?:\\d{1,4}[-/])?\\d{1,5} (?:\\d{0,3}[a-z]+\\.? ){1,3}(?:${STREET_TYPE})\\b`,
 });
@@ -50,7 +50,7 @@ export const LITERAL_AT_LETTER = compileAlternatives({
   url: '(?:https?://|www\\.)[^ ]*|[\\w.-]{1,64}\\.(?:com|org|net|jp)/[^ ]*',
   canadianPostalCode: '[a-z]\\d[a-z] \\d[a-z]\\d\\b',
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
-  dayAndMonth: `(?:by|on|due|until) ${DAY}/${MONTH}${NUMBER_END}`,
+  dayAndMonth: `(?:by|on|due|until|ending|starting|commencing|w/[ce]) ${DAY}/${MONTH}${NUMBER_END}`,
   schoolGrade: '[小中高][1-6](?![\\d/.,万千百円])',
   serialNumber: 'no\\. ?[a-z]{0,3}\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',

@@ -1,4 +1,3 @@
-import { isUpperCaseAt } from '../normalize';
 import { createValue, type Value } from '../values/value';
 import { CURRENCY_PREFIXES } from '../vocabulary/currencies';
 import { SCALE_LETTERS, SCALE_WORDS } from '../vocabulary/numerals';
@@ -19,8 +18,6 @@ import { createToken, type LineContext, type Token } from './token';
 
 /** Receipts close an amount with a dash: ¥1,200-. */
 const CLOSING_DASH = /\.?-(?= *(?:$|\())/y;
-/** Without a currency mark, k is a thousand only where no word or number follows, unlike in 4k TV. */
-const FINAL_K = /k(?= *(?:$|[-−+*×/÷()]|x ))/y;
 /** In "カップ 300" the word is a label and the number a price. */
 const MAX_COOKING_MEASURE_COUNT = 20;
 
@@ -31,15 +28,11 @@ function readNumber(text: string, start: number): Numeral | null {
 }
 
 /** Reads the million of 2 million or the k of $5k into `value`, and returns its end. */
-function readScale(line: LineContext, value: Value, index: number): number {
-  const { text } = line;
-  const takesLetter =
-    value.currency !== null ||
-    (skipPattern(FINAL_K, text, index) > index && !isUpperCaseAt(line, index));
+function readScale(text: string, value: Value, index: number): number {
   const start = skipSpaces(text, index);
   const scale =
     matchSpelling(SCALE_WORDS, text, start) ??
-    (takesLetter && matchSpelling(SCALE_LETTERS, text, index));
+    (value.currency && matchSpelling(SCALE_LETTERS, text, index));
   if (!scale) return index;
   value.amount = value.amount.times(`1e${scale.meaning}`);
   return start + scale.text.length;
@@ -48,7 +41,7 @@ function readScale(line: LineContext, value: Value, index: number): number {
 function completeAmount(line: LineContext, start: number, numeral: Numeral, value: Value): Token {
   const { text } = line;
   value.hasDecimals = text.lastIndexOf('.', numeral.end - 1) >= start;
-  const numberEnd = readScale(line, value, numeral.end);
+  const numberEnd = readScale(text, value, numeral.end);
   const suffix = readSuffix(line, value, numberEnd);
   const isCount = suffix?.kind === 'counter' || suffix?.kind === 'priceNoun';
   const token = createToken(isCount ? 'count' : 'amount', text, start, suffix?.end ?? numberEnd);

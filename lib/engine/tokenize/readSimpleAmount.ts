@@ -3,13 +3,13 @@ import { copyValue, createValue, type Value } from '../values/value';
 import { SUFFIX_BY_SPELLING } from '../vocabulary/suffixes';
 
 import { isDigit, skipPattern } from './characters';
-import { applySuffix } from './readSuffix';
+import { applySuffix, TAX_FLAG } from './readSuffix';
 import { createToken, type Token } from './token';
 
 const NUMBER = /\d+(?:,\d{3})*(?:\.\d+)?/y;
-/** A lone t is left out, since its case matters. */
+/** A lone t and a tax flag are left out, since their case matters. */
 const SIMPLE_AMOUNT = new RegExp(
-  `${NUMBER.source}(?:[%円]| ?(?!t\\b)[a-z]+)?(?=$| ?[+*×÷^)]| [-−/] | to [a-z])`,
+  `${NUMBER.source}(?:[%円]| ?(?!t\\b|${TAX_FLAG.source})[a-z]+)?(?=$| ?[+*×÷^)]| [-−/] | to [a-z])`,
   'y',
 );
 

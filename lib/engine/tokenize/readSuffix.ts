@@ -5,13 +5,14 @@ import { isLoneX, matchSpelling, type Spelling } from '../vocabulary/spellingTab
 import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
-import { isDigit, isLatinLetter, isLetter, skipSpaces } from './characters';
+import { isDigit, isLatinLetter, isLetter, skipPattern, skipSpaces } from './characters';
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { endsAmount } from './readAttachedWord';
 import { readNumeral } from './readNumeral';
 import { readConversion } from './readUnitPhrase';
 import type { LineContext } from './token';
 
+export const TAX_FLAG = /(?<=\.\d\d )[ghms] ?$/y;
 const ONE_TENTH = new ExactDecimal('0.1');
 const TENTHS_SUBUNITS = [
   { character: '分', factor: ONE_HUNDREDTH },
@@ -28,8 +29,9 @@ function precedesWord(line: LineContext, index: number): boolean {
 function isUnitSpelling(line: LineContext, spelling: string, start: number): boolean {
   const { text } = line;
   const end = start + spelling.length;
-  // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
-  if (spelling === 't' && isUpperCaseAt(line, start)) return false;
+  // A capital T is never a tonne, and a capital after a price with cents is a receipt's tax flag.
+  const mayBeFlag = spelling === 't' || skipPattern(TAX_FLAG, text, start) > start;
+  if (mayBeFlag && isUpperCaseAt(line, start)) return false;
   if (text.startsWith('合計', start)) return false;
   // 2 t-shirts
   if (isLatinLetter(text, end + 1) && text[end] === '-') {

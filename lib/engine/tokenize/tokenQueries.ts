@@ -57,6 +57,11 @@ export function isQuantity(token: Neighbor): boolean {
   return isAmount(token) && Boolean(token?.value?.unit);
 }
 
+/** 9:00〜17:30, 9am to 5pm. */
+export function isTimeRange(token: Neighbor): boolean {
+  return token?.value?.unit?.symbol === 'h' && /[-−~→]|to|から/.test(token.text);
+}
+
 export function isPercent(token: Neighbor): boolean {
   return isAmount(token) && Boolean(token?.value?.isPercent);
 }

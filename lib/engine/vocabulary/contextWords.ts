@@ -17,7 +17,10 @@ export const COUNT_LEADING_WORDS = createWordSet(`${PREPOSITION_LIST}, ${COUNT_V
 /** A number after one of these is an amount, whatever follows it. */
 export const PRICE_LEADING_WORDS =
   createWordSet(`:, paid, pay, pays, spent, cost, costs, owe, owes, owed,
-  lent, borrowed, saved, earned, charged, withdrew, sent, gave`);
+  lent, borrowed, saved, earned, charged, withdrew, sent, gave, quoted, wanted, wants`);
+
+/** Words that start a new clause, so the number before them ends its own. */
+export const CONJUNCTIONS = createWordSet('if, unless, but, because, when');
 
 /** Words that commonly follow an amount. */
 export const PRICE_TRAILING_WORDS =
@@ -64,6 +67,8 @@ export const BREAK_WORDS = createWordSet(
 export const COLUMN_WORDS = createWordSet(
   '単, 単価, 数量, 金額, 計, で, at, each, ea, qty, total, net',
 );
+
+export const POSSESSIVES = createWordSet('my, our, his, her, their');
 
 export const PARTICLES = splitWords('は, が, を, に, で, の, と, から, まで');
 

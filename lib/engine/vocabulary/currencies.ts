@@ -20,6 +20,7 @@ export const CURRENCY_SPELLINGS: [Currency, string][] = [
   ['¥', '円, 圓, えん, yen'],
   ['$', 'ドル, dollar, dollars, bucks'],
   ['€', 'ユーロ, euro, euros'],
+  ['£', 'quid'],
   ['₩', 'ウォン'],
 ];
 

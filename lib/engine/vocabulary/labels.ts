@@ -35,17 +35,16 @@ const RESTATEMENT_WORDS =
 const RESTATEMENT_PATTERN =
   /^うち(?![ぁ-ゖ])|対象額|課税対象|内消費税|change due|cash tend|tendered|you saved|^of which|^(?:gst|vat|tax) incl/;
 
-/** A label that starts with these restates the total directly above it. */
+/** A label made only of these restates the total directly above it. */
 const PAYMENT_WORDS =
   createWordSet(`現金, 現計, クレジット, クレジットカード, カード, 電子マネー, お支払, お支払い,
-  支払, 支払い, お支払金額, お支払い金額, ご請求額, ご請求金額, 請求額, paypay, suica, pasmo, icoca, nanaco, waon, edy, quicpay,
+  支払, 支払い, お支払金額, お支払い金額, ご請求額, ご請求金額, 請求額, クレジット支払, paypay, paypay支払, suica, pasmo, icoca, nanaco, waon, edy, quicpay,
  
   cash, change, card, contactless, visa, mastercard, amex, debit, credit, tend, tender, paid,
   discover, eftpos, interac,
   amount, balance, due, by, with`);
 
-/** Follows the name of a method: クレジット支払, PayPay決済. */
-const PAYMENT_ENDING = /(?:支払い?|払い|決済|売上)$/;
+const PAYMENT_ENDINGS = splitWords('支払, 払い, 決済, ペイ, マネー, pay, payment');
 
 function hasWordEnding(label: string, endings: string[]): boolean {
   return label.split(/[ :()]/).some((word) => hasEnding(word, endings));
@@ -73,13 +72,14 @@ export function isSaleLabel(label: string): boolean {
   return label === '' || hasWordEnding(label, SALE_ENDINGS);
 }
 
-function isPaymentWord(word: string): boolean {
-  return PAYMENT_WORDS.has(word) || PAYMENT_WORDS.has(word.replace(PAYMENT_ENDING, ''));
+export function isPaymentLabel(label: string): boolean {
+  return label.split(' ').every((word) => PAYMENT_WORDS.has(word));
 }
 
-/** Later words are ignored, as in "Paid with Visa ending 0000". */
-export function isPaymentLabel(label: string): boolean {
-  return label.split(' ', 2).every(isPaymentWord);
+export function mentionsPayment(label: string): boolean {
+  return label
+    .split(' ')
+    .some((word) => PAYMENT_WORDS.has(word) || hasEnding(word, PAYMENT_ENDINGS));
 }
 
 export function isRestatementLabel(label: string): boolean {

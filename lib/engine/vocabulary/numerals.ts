@@ -25,7 +25,7 @@ export const SCALE_WORDS = createSpellingTable([
   [12, 'trillion'],
 ]);
 
-/** Multipliers that touch their number, as in $5k. */
+/** Multipliers that need a currency prefix, as in $5k. */
 export const SCALE_LETTERS = createSpellingTable([
   [3, 'k'],
   [6, 'm'],

@@ -34,12 +34,26 @@ function separatesCountFromPrice(tokens: Token[], index: number): boolean {
   return isMoney(next) && (previous?.kind === 'count' || isInteger(previous, 1));
 }
 
-/** Marks the * and / that a receipt prints beside a price. */
-export function markReceiptSymbols(line: LineContext, tokens: Token[]): void {
+/** "朝 500円 / 昼 800円" and "大人2人 / 子供1人" list fields. "bill $90 / people 3" divides. */
+function separatesFields(tokens: Token[], index: number): boolean {
+  const { previous: left, next: label, afterNext: right } = getNeighbors(tokens, index);
+  if (tokens[index - 2]?.kind !== 'word' || label?.kind !== 'word') return false;
+  if (left?.kind === 'count') {
+    return (
+      right?.kind === 'literal' ||
+      (right?.kind === 'count' && left.text.at(-1) === right.text.at(-1))
+    );
+  }
+  return isMoney(left) && isMoney(right);
+}
+
+/** Marks each * and / that is no operator. */
+export function markSeparators(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
     if (
       (token.text === '*' && isTaxMark(line, tokens, index)) ||
-      (token.text === '/' && separatesCountFromPrice(tokens, index))
+      (token.text === '/' &&
+        (separatesCountFromPrice(tokens, index) || separatesFields(tokens, index)))
     ) {
       setKind(token, 'punctuation');
     }
