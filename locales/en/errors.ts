@@ -10,7 +10,7 @@ export const errors: Record<ErrorCause, string> = {
     '“{{first}}” has a comma that doesn’t mark thousands. Use a point for decimals, as in 1.5.',
   invalidNumeral: '“{{first}}” isn’t a number. Write it in digits, as in 12,000.',
   multipleAmounts:
-    'This line has two amounts, “{{first}}” and “{{second}}”. Join them with + or ×, or give each its own line.',
+    'This line has two amounts, “{{first}}” and “{{second}}”. Join them with +, × or ÷, or give each its own line.',
   unmarkedNumber:
     '“{{first}}” isn’t written like the other prices here. Add its currency sign to count it, or start the line with // to leave it out.',
   mixedFraction:

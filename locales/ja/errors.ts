@@ -10,7 +10,7 @@ export const errors: Record<ErrorCause, string> = {
     '「{{first}}」のカンマが桁区切りの位置にありません。小数は 1.5 のように書いてください。',
   invalidNumeral: '「{{first}}」を数として読めません。12,000 のように数字で書いてください。',
   multipleAmounts:
-    'この行には「{{first}}」と「{{second}}」の2つの数があります。+ や × でつなぐか、行を分けてください。',
+    'この行には「{{first}}」と「{{second}}」の2つの数があります。+ × ÷ でつなぐか、行を分けてください。',
   unmarkedNumber:
     '「{{first}}」が金額かどうかわかりません。金額ならほかの行と同じように 円 などをつけ、メモなら行の先頭に ※ をつけてください。',
   mixedFraction:

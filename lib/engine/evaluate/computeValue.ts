@@ -1,12 +1,6 @@
 import { LineError, requireLineError } from '../errors';
-import { type Chain, createChain, type Expression, type Step } from '../parse/expression';
-import {
-  addValues,
-  divideValues,
-  multiplyValues,
-  negateValue,
-  raiseValue,
-} from '../values/arithmetic';
+import { type Chain, createChain, type Expression } from '../parse/expression';
+import { addValues, divideValues, multiplyValues, raiseValue } from '../values/arithmetic';
 import { checkRange, divideDecimals } from '../values/decimal';
 import { copyValue, type Value } from '../values/value';
 import { UNSPECIFIED_CURRENCY } from '../vocabulary/currencies';
@@ -29,26 +23,17 @@ const BINARY_OPERATIONS = {
   discount: subtractValues,
 };
 
-/** A discount line is negative already, so "1000 − 値引" subtracts its magnitude. */
-function computeOperand({ type, operand }: Step & { operand: Expression }, scope: Scope): Value {
-  const value = computeValue(operand, scope);
-  const subtractsDiscountLine =
-    type === 'minus' &&
-    operand.type === 'name' &&
-    value.amount.isNegative() &&
-    scope.getBinding(operand.name)?.kind !== 'variable' &&
-    isNegativeLabel(operand.name);
-  return subtractsDiscountLine ? negateValue(value) : value;
-}
-
-function computeChain({ first, steps }: Chain, scope: Scope): Value {
-  let value = computeValue(first, scope);
+function computeChain({ first, steps }: Chain, scope: Scope, isSubtracted: boolean): Value {
+  let value = computeValue(first, scope, isSubtracted);
   for (let index = 0; index < steps.length; index++) {
     const step = steps[index];
     try {
       value =
         'operand' in step
-          ? BINARY_OPERATIONS[step.type](value, computeOperand(step, scope))
+          ? BINARY_OPERATIONS[step.type](
+              value,
+              computeValue(step.operand, scope, isSubtracted || step.type === 'minus'),
+            )
           : applyStep(value, step, scope);
       checkRange(value.amount);
     } catch (error) {
@@ -63,12 +48,20 @@ function computeChain({ first, steps }: Chain, scope: Scope): Value {
   return value;
 }
 
-function readName(expression: Extract<Expression, { type: 'name' }>, scope: Scope): Value {
+function readName(
+  expression: Extract<Expression, { type: 'name' }>,
+  scope: Scope,
+  isSubtracted: boolean,
+): Value {
   const binding = scope.getBinding(expression.name);
   const value = binding?.value;
   if (!value) {
     const hasFailed = binding !== undefined && binding.kind !== 'forward';
     throw new LineError(hasFailed ? 'failedName' : 'undefinedName', [expression]);
+  }
+  // A discount line is negative already, so "1000 − 値引" subtracts its magnitude.
+  if (isSubtracted && binding.kind !== 'variable' && isNegativeLabel(expression.name)) {
+    return copyValue(value, value.amount.abs());
   }
   if (!HOURLY_RATE_NAMES.has(expression.name) || value.unit) return value;
   return { ...value, currency: value.currency ?? UNSPECIFIED_CURRENCY, rateUnit: UNIT_BY_SYMBOL.h };
@@ -83,15 +76,15 @@ function computeSum(sum: Extract<Expression, { type: 'sum' }>, scope: Scope): Va
   return copyValue(value, divideDecimals(value.amount, countValues(sumGroups)));
 }
 
-export function computeValue(expression: Expression, scope: Scope): Value {
+export function computeValue(expression: Expression, scope: Scope, isSubtracted = false): Value {
   switch (expression.type) {
     case 'literal':
       checkRange(expression.value.amount);
       return expression.value;
     case 'chain':
-      return computeChain(expression, scope);
+      return computeChain(expression, scope, isSubtracted);
     case 'name':
-      return readName(expression, scope);
+      return readName(expression, scope, isSubtracted);
     case 'previous': {
       const { previousValue } = scope.getAccumulator();
       if (!previousValue) throw new LineError('noPreviousResult', [expression]);

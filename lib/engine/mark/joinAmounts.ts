@@ -72,9 +72,10 @@ function joinRange([low, mark, high, next]: Token[], previous: Neighbor): Join |
   if (mark.text !== '~' && !isHyphenated && !isListed) return null;
 
   const isAscending = low.value.amount.lessThan(high.value.amount);
-  const endsLabel = previous?.kind === 'word' && next?.syntaxRole !== 'infix';
+  const endsLabel =
+    previous?.kind === 'word' && next?.syntaxRole !== 'infix' && next?.kind !== 'equals';
   const isRange =
-    (isAscending && isHyphenated && isInteger(high, 2) && endsLabel) ||
+    (isAscending && isHyphenated && isInteger(low, 1) && isInteger(high, 2) && endsLabel) ||
     (isAscending && (high.kind === 'count' || isQuantity(high))) ||
     (isInteger(high, 2) &&
       ((isQuantity(low) && areAdjacent(low, mark)) ||

@@ -1,18 +1,28 @@
 import { setKind, type Token } from '../tokenize/token';
-import { findArithmeticNeighbor, isTimeRange } from '../tokenize/tokenQueries';
+import { isTimeRange, type Neighbor } from '../tokenize/tokenQueries';
+import { convertAmount } from '../values/arithmetic';
 import { BREAK_WORDS } from '../vocabulary/contextWords';
 
-/** Makes a minus of the break word in "9:00〜18:00 休憩1時間" and "9:00-18:00 / break 45min". */
+function isShorterDuration(duration: Neighbor, { value: hours }: Token): boolean {
+  if (!hours || duration?.value?.unit?.dimension !== 'time' || isTimeRange(duration)) return false;
+  return convertAmount(duration.value, hours.unit).lessThan(hours.amount);
+}
+
+/**
+ * Makes a minus of the break word in "9:00〜18:00 休憩1時間". Any other arithmetic on the line could
+ * apply to the hours or to the break, so it leaves them as two amounts.
+ */
 export function markBreaks(tokens: Token[]): void {
-  tokens.forEach((token, index) => {
-    if (token.kind !== 'word' || !BREAK_WORDS.has(token.text)) return;
-    const separatorIndex = tokens[index - 1]?.text === '/' ? index - 1 : index;
-    const shift = findArithmeticNeighbor(tokens, separatorIndex, -1);
-    const duration = findArithmeticNeighbor(tokens, index, 1);
-    if (!isTimeRange(shift) || duration?.value?.unit?.dimension !== 'time') return;
-    // A further term could add to the hours or to the break.
-    if (tokens.slice(index).some(({ kind }) => kind === 'plus')) return;
-    setKind(tokens[separatorIndex], 'punctuation');
-    setKind(token, 'minus');
-  });
+  const hoursIndex = tokens.findIndex(
+    (token) => token.syntaxRole !== 'text' && token.kind !== 'count',
+  );
+  if (!isTimeRange(tokens[hoursIndex])) return;
+  const following = tokens.slice(hoursIndex + 1);
+  const [word, duration, ...rest] = following.filter(
+    ({ kind, text }) => kind !== 'punctuation' && text !== '/' && text !== 'まで',
+  );
+  if (!BREAK_WORDS.has(word?.text) || !isShorterDuration(duration, tokens[hoursIndex])) return;
+  if (rest.some((token) => token.syntaxRole !== 'text')) return;
+  if (following[0].text === '/') setKind(following[0], 'punctuation');
+  setKind(word, 'minus');
 }

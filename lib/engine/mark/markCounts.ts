@@ -7,7 +7,7 @@ import {
   findArithmeticNeighbor,
   getNeighbors,
   hasLeadingZero,
-  isPlainNumber,
+  endsLikeYenPrice,
   isEnglishWord,
   isInteger,
   isMoney,
@@ -27,8 +27,7 @@ import {
 import { isDiscountLabel } from '../vocabulary/labels';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
-/** A gauge in mm, or several days or weeks with the unit in the singular. */
-const ATTRIBUTIVE_QUANTITY = /^\d\d?mm$|^(?!1 )\d+ (?:day|week)$/;
+const GAUGE = /^\d\d?mm$/;
 const PLURAL_NOUN = /^[a-z].*[^s'u]s$/;
 
 /** 1 onion, 2 large eggs. In "12 lunch" and "20 for drinks" the number is an amount. */
@@ -41,7 +40,7 @@ function countsNoun(line: LineContext, tokens: Token[], index: number): boolean 
     // After a label, a capital starts the name of a shop: Groceries 85 Trader Joes.
     if (
       tokens[index - 1]?.kind === 'word' &&
-      !findArithmeticNeighbor(tokens, index, 1) &&
+      !isPrice(tokens.at(-1)) &&
       isUpperCaseAt(line, word.start) &&
       !isUpperCaseAt(line, word.start + 1)
     ) {
@@ -58,24 +57,25 @@ function modifiesJapaneseWord(tokens: Token[], index: number): boolean {
   const { token: number, next, afterNext } = getNeighbors(tokens, index);
   if (!next || !areAdjacent(number, next)) return false;
   const joinsWord = afterNext?.kind === 'word' && areAdjacent(next, afterNext);
-  if (isPlainNumber(number)) return joinsWord && next.text === 'の';
+  if (isInteger(number)) return joinsWord && next.text === 'の' && !endsLikeYenPrice(number);
   if (!isQuantity(number)) return false;
-  // 14-16時に届く
-  if (isTimeRange(number) && next.text.startsWith('に')) return true;
+  // A time range before に and a verb says when: 14-16時に届く.
+  if (isTimeRange(number) && /^に.*[ぁ-ゖ]$/.test(next.text)) return true;
   return (
-    (joinsWord && '→の'.includes(next.text)) || (next.kind === 'word' && isDigit(next.text, 0))
+    (joinsWord && (next.text === '→' || next.text === 'の')) ||
+    (next.kind === 'word' && isDigit(next.text, 0))
   );
 }
 
-/** A quantity that modifies an English noun: 17mm socket, 52 week challenge. */
-function modifiesEnglishNoun(tokens: Token[], index: number): boolean {
+/** A gauge that starts the name of an item: 17mm socket. */
+function isLeadingGauge(tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);
   return (
     next?.kind === 'word' &&
     isEnglishWord(next) &&
     !PRICE_TRAILING_WORDS.has(next.text) &&
-    previous?.syntaxRole !== 'infix' &&
-    ATTRIBUTIVE_QUANTITY.test(token.text)
+    (!previous || previous.kind === 'punctuation') &&
+    GAUGE.test(token.text)
   );
 }
 
@@ -110,7 +110,7 @@ function isCount(line: LineContext, tokens: Token[], index: number): boolean {
 export function markCounts(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
     if (token.kind !== 'amount') return;
-    if (modifiesEnglishNoun(tokens, index)) setKind(token, 'literal');
+    if (isLeadingGauge(tokens, index)) setKind(token, 'literal');
     else if (isCount(line, tokens, index)) setKind(token, 'count');
   });
 }

@@ -11,10 +11,9 @@ import {
   isPercent,
   isPrice,
   isQuantity,
-  joinTokenTexts,
 } from '../tokenize/tokenQueries';
 import { negateValue } from '../values/arithmetic';
-import { isPaymentLabel } from '../vocabulary/labels';
+import { REMARK_WORDS } from '../vocabulary/contextWords';
 
 /** Whether the number at `index` describes the item, as a count, a size or a receipt's rate does. */
 function isItemDetail(tokens: Token[], index: number): boolean {
@@ -34,22 +33,17 @@ function isModelNumber(tokens: Token[], index: number, price: Token): boolean {
     isInteger(number, 2) &&
     tokens[index - 1]?.kind === 'word' &&
     isMoney(price) &&
-    Boolean(price.value?.amount.greaterThan(number.text))
+    Boolean(price.value?.amount.greaterThan(10 * Number(number.text)))
   );
 }
 
-/** "Dinner $45 - Sam" and "Dinner 45 - paid by card" end in a remark, unlike "Left 500 - rent". */
+/** "Dinner 45 - paid by card" ends in a remark, unlike "Left 500 - rent". */
 function precedesRemark(line: LineContext, tokens: Token[], index: number): boolean {
-  const words = tokens.slice(index + 1);
-  if (index < 2 || words[0]?.kind !== 'word') return false;
-  const isUnboundText = (token: Token): boolean =>
-    token.syntaxRole === 'text' && !line.getBindingKind(token.text);
-  if (!words.every(isUnboundText) || line.getBindingKind(joinTokenTexts(words))) return false;
+  const word = tokens[index + 1]?.text;
   return (
-    words.length > 2 ||
-    isPaymentLabel(words[0].text) ||
-    isPaymentLabel(words[words.length - 1].text) ||
-    (isMoney(tokens[index - 1]) && isUpperCaseAt(line, words[0].start))
+    REMARK_WORDS.has(word) &&
+    !line.getBindingKind(word) &&
+    !findArithmeticNeighbor(tokens, index, 1)
   );
 }
 
@@ -59,7 +53,7 @@ function markSpacedDash(tokens: Token[], index: number): void {
   if (isItemDetail(tokens, index - 1)) {
     const precedesText =
       number.kind === 'count' && next?.syntaxRole === 'text' && price?.kind !== 'count';
-    if (isMoney(price) || precedesText || (isQuantity(number) && price && endsInCents(price))) {
+    if (isMoney(price) || precedesText) {
       setKind(dash, 'punctuation');
     }
     return;
@@ -68,7 +62,7 @@ function markSpacedDash(tokens: Token[], index: number): void {
   if (price.value.currency !== '¥') {
     // Whoever subtracts dollars marks both amounts, so the 574 of "Trainers 574 - $70" is a label.
     setKind(dash, 'punctuation');
-  } else if (isModelNumber(tokens, index - 1, price)) {
+  } else if (isInteger(number, 2) && price.value.amount.greaterThan(number.text)) {
     // 円 may follow only the last term of a subtraction, so "号数 9 - 799円" has two readings.
     dash.errorCause = 'ambiguousDash';
   }

@@ -72,7 +72,8 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
-  if (word?.kind === 'open') return after[0]?.kind === 'word';
+  const opensLine = word?.kind === 'open' && label.length === 1;
+  if (opensLine) return after[0]?.kind === 'word' && after.at(-1)?.kind === 'close';
   if (
     word &&
     word.syntaxRole !== 'text' &&

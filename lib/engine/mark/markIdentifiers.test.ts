@@ -6,6 +6,7 @@ it.each([
   'https://example.com/a/12',
   '中央区1-12-8',
   '14 Elm Street',
+  '(02) 5550 0000',
 ])('ignores contact details: %s', (line) => {
   expect(getResultText(line)).toBe('');
 });
@@ -32,6 +33,7 @@ it.each([
   'UA 1728',
   'iPhone 16 Pro',
   '第2・第4水曜',
+  '先生2 学生12人',
   'See clause 4.2',
   'aisle 12 bin 31',
 ])('ignores a number that its word makes an index: %s', (line) => {

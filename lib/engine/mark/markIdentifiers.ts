@@ -2,7 +2,9 @@ import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areAdjacent,
+  findArithmeticNeighbor,
   getNeighbors,
+  isQuantity,
   hasLeadingZero,
   isEnglishWord,
   isInteger,
@@ -10,7 +12,7 @@ import {
   isYear,
   type Neighbor,
 } from '../tokenize/tokenQueries';
-import { APPROXIMATION_WORDS } from '../vocabulary/contextWords';
+import { APPROXIMATION_WORDS, SCHEDULE_WORDS } from '../vocabulary/contextWords';
 import {
   ADDRESS_WORD,
   CODE_ENDINGS,
@@ -18,6 +20,7 @@ import {
   CONTACT_WORDS,
   DOCUMENT_WORDS,
   isIndexAfter,
+  LOCATION_WORDS,
   PURCHASABLE_WORDS,
 } from '../vocabulary/identifiers';
 import { hasEnding } from '../vocabulary/spellingTable';
@@ -32,10 +35,10 @@ function isDigitGroup(token: Neighbor): boolean {
   return token !== undefined && DIGIT_GROUP.test(token.text);
 }
 
-/** Returns the end of the code at `start`. A single group after a space is a price, not part of it. */
+/** Returns the end of the code at `start`. A price, or a count and a price, after it is not part of it. */
 function findCodeEnd(tokens: Token[], start: number): number {
   let end = start + 1;
-  if (isDigitGroup(tokens[end]) && isDigitGroup(tokens[end + 1])) {
+  if (isDigitGroup(tokens[end]) && !isInteger(tokens[end], 2) && isDigitGroup(tokens[end + 1])) {
     while (isDigitGroup(tokens[end])) end++;
   }
   while (
@@ -71,16 +74,21 @@ function isCode(line: LineContext, tokens: Token[], index: number, word: Token):
   );
 }
 
-/** Day 2, Room 614, since 2019, and the end of a title such as "スキー旅行 白馬47". */
+/** 第2, the first number of "先生1 学生12人", and the end of a title such as "スキー旅行 白馬47". */
+function endsJapaneseWord(line: LineContext, tokens: Token[], index: number): boolean {
+  const { previous: word, token: number, next } = getNeighbors(tokens, index);
+  if (word?.kind !== 'word' || !areAdjacent(word, number) || !isInteger(number, 2)) return false;
+  const endsTitle = line.isFirstLine && !next && tokens[index - 2]?.kind === 'word';
+  const precedesCount =
+    isInteger(number, 1) && findArithmeticNeighbor(tokens, index, 1)?.kind === 'count';
+  return word.text.endsWith('第') || endsTitle || precedesCount;
+}
+
+/** Day 2, Room 614, since 2019. */
 function isIndex(line: LineContext, tokens: Token[], index: number, word: Token): boolean {
   const number = tokens[index];
   const isLastToken = index === tokens.length - 1;
-  const endsLongLabel =
-    word === tokens[index - 1] && tokens[index - 2]?.kind === 'word' && isLastToken;
-  if (line.isFirstLine && endsLongLabel && areAdjacent(word, number)) return isInteger(number, 2);
-  // 先生1 学生12人
-  const precedesCount = tokens[index + 1]?.kind === 'count';
-  if (isInteger(number, 1) && areAdjacent(word, number) && precedesCount) return true;
+  const endsLongLabel = word === tokens[index - 1] && tokens[index - 2]?.kind === 'word';
   if (!isIndexAfter(word.text, number.text)) return false;
   if (!isLastToken || !isInteger(number) || isInteger(number, 1)) return true;
   // The last word of a longer label does not hide a price: Piano lesson 45.
@@ -88,9 +96,9 @@ function isIndex(line: LineContext, tokens: Token[], index: number, word: Token)
     const isFlightNumber = !isInteger(number, 2) && isUpperCaseAt(line, word.start + 1);
     return isFlightNumber || isYear(number);
   }
-  // A line of indexes has no price: aisle 14 bin 22.
-  const followsIndex = tokens[index - 2]?.kind === 'literal' && isDigitGroup(tokens[index - 2]);
-  return followsIndex || !PURCHASABLE_WORDS.has(word.text);
+  // aisle 14 bin 22
+  const continuesLocation = LOCATION_WORDS.has(tokens[index - 3]?.text);
+  return continuesLocation || !PURCHASABLE_WORDS.has(word.text);
 }
 
 /** Returns the word that decides how the number at `index` is read. */
@@ -109,15 +117,26 @@ function countIdentifierTokens(line: LineContext, tokens: Token[], index: number
   if (isCode(line, tokens, index, word)) return findCodeEnd(tokens, index) - index;
   const isLoneIndex =
     tokens[index - 1].text !== ':' &&
-    isIndex(line, tokens, index, word) &&
+    (isIndex(line, tokens, index, word) || endsJapaneseWord(line, tokens, index)) &&
     !isCalculated(tokens, index);
   return isLoneIndex ? 1 : 0;
+}
+
+/** Open 9:00-17:00, valid for 30 days. */
+function isSchedule(tokens: Token[], index: number): boolean {
+  const word = findLeadingWord(tokens, tokens[index - 1]?.text === 'for' ? index - 1 : index);
+  return (
+    isQuantity(tokens[index]) &&
+    SCHEDULE_WORDS.has(word?.text ?? '') &&
+    !isCalculated(tokens, index)
+  );
 }
 
 /** Marks numbers that the word before them makes text. */
 export function markIdentifiers(line: LineContext, tokens: Token[]): void {
   const isContactLine = tokens.some((token) => CONTACT_WORDS.has(token.text));
   tokens.forEach((token, index) => {
+    if (token.kind === 'amount' && isSchedule(tokens, index)) setKind(token, 'literal');
     if (!isPlainNumber(token) && !(token.kind === 'count' && hasLeadingZero(token))) return;
     const end =
       isContactLine && isInteger(token)

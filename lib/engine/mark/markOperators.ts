@@ -18,6 +18,8 @@ import { SYMBOLS } from '../vocabulary/keywords';
 
 import { markWordOperator } from './markWordOperator';
 
+const MULTIPLE_OR_FRACTION = /倍$|分の/;
+
 /** In "ビール×3 1,500" the multiplication is part of the label. */
 function markItemCount(tokens: Token[], index: number): void {
   const { previous, token, next: count, afterNext } = getNeighbors(tokens, index);
@@ -72,16 +74,17 @@ function isEnglishShare(tokens: Token[], index: number): boolean {
 function isJapaneseShare(line: LineContext, tokens: Token[], index: number): boolean {
   const { previous, next, afterNext } = getNeighbors(tokens, index);
   if (!previous || !next) return false;
-  if (next.value?.isPercent || next.kind === 'half' || (next.value && next.text.includes('分の'))) {
+  if (
+    next.value?.isPercent ||
+    next.kind === 'half' ||
+    (next.value && MULTIPLE_OR_FRACTION.test(next.text))
+  ) {
     return true;
   }
   const hasBase = endsOperand(previous) || line.getBindingKind(previous.text) !== undefined;
   return (
     hasBase &&
-    (next.kind === 'name' ||
-      (next.kind === 'count' && next.text.endsWith('倍')) ||
-      startsFraction(tokens, index + 1) ||
-      isAdjustment(afterNext))
+    (next.kind === 'name' || startsFraction(tokens, index + 1) || isAdjustment(afterNext))
   );
 }
 

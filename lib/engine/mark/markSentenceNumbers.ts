@@ -1,16 +1,13 @@
 import { isUpperCaseAt } from '../normalize';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
-import { isAmount, isEnglishWord, isInteger, isQuantity, isYear } from '../tokenize/tokenQueries';
+import { isAmount, isEnglishWord, isInteger, isYear } from '../tokenize/tokenQueries';
 import {
   CONJUNCTIONS,
   COUNT_LEADING_WORDS,
   OVEN_WORDS,
   PRICE_LEADING_WORDS,
   PRICE_TRAILING_WORDS,
-  TERM_ENDINGS,
-  TERM_WORDS,
 } from '../vocabulary/contextWords';
-import { hasEnding } from '../vocabulary/spellingTable';
 
 import { isCalculated } from './isCalculated';
 
@@ -57,12 +54,7 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
  * bills in May". In "Paid 50 for gas" and "Rent 1200 due Friday" the words show an amount.
  */
 export function markSentenceNumbers(line: LineContext, tokens: Token[]): void {
-  const termIndex = tokens.findIndex(
-    ({ text }) => TERM_WORDS.has(text) || hasEnding(text, TERM_ENDINGS),
-  );
   tokens.forEach((token, index) => {
-    const isTerm = termIndex >= 0 && index > termIndex && isQuantity(token);
-    if (isTerm && !isCalculated(tokens, index)) setKind(token, 'literal');
     if (isInteger(token) && !isCalculated(tokens, index) && isSentenceNumber(line, tokens, index)) {
       setKind(token, 'literal');
     }

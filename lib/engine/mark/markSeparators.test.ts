@@ -1,11 +1,11 @@
 import { getResultText, getResultTexts } from '@/test/support/engineResults';
 
-it.each(['あんぱん 148*', 'あんぱん *148', 'あんぱん *¥148'])('ignores a tax mark: %s', (line) => {
+it.each(['あんぱん 148*', 'あんぱん *¥148'])('ignores a tax mark: %s', (line) => {
   expect(getResultText(line)).toBe('148');
 });
 
 it('multiplies the label of an earlier line', () => {
-  expect(getResultTexts(['切手 110', '切手 *100'])).toEqual(['110', '11,000']);
+  expect(getResultTexts(['枚数 3', '枚数 *¥110'])).toEqual(['3', '330']);
 });
 
 it.each([
@@ -32,7 +32,8 @@ it.each(['大人2人 / 子供1人', '出演 8組 / 本番 8月14日'])(
 
 it.each([
   ['bill $90 / people 3', '30'],
+  ['予算 10000円 / 単価 250円', '40'],
   ['クッキー 24枚 / 子供 6人', '4'],
-])('divides by a labelled count: %s', (line, expected) => {
+])('divides by a labelled number: %s', (line, expected) => {
   expect(getResultText(line)).toBe(expected);
 });

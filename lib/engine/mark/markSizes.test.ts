@@ -40,3 +40,15 @@ it('multiplies two named sides without a unit', () => {
 it('multiplies a size before an equals sign', () => {
   expect(getResultText('幅90×奥行40×高さ10=')).toBe('36,000');
 });
+
+it.each([
+  ["Area 12' x 10'", '120'],
+  ["Carpet (12' x 10') x $3", '360'],
+  ['体積 縦30×横40×高さ50', '60,000'],
+])('multiplies the sides of an area or a volume: %s', (line, expected) => {
+  expect(getResultText(line)).toBe(expected);
+});
+
+it('multiplies a price after a garment size', () => {
+  expect(getResultText('Tシャツ Mサイズ 1500×12')).toBe('18,000');
+});

@@ -20,46 +20,50 @@ import { markTitle } from './markTitle';
 import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
 
-/**
- * Rewrites `tokens` so that all that is not arithmetic is text, and returns the sum keyword that
- * labels the line, if any. The right side of an assignment has no label, so it skips the steps
- * that look for one: its dashes are operators, and 4人 is a value.
- */
-export function markText(
-  line: LineContext,
-  tokens: Token[],
-  isAssignment: boolean,
-): SumLabel | null {
-  // 1. Join and remove tokens, so that the later steps see each token's real neighbours.
-  if (!isAssignment) markDates(line, tokens);
-  if (!isAssignment) markSizes(tokens);
+/** The steps that hold with or without a label. */
+function markRemarksAndKeywords(line: LineContext, tokens: Token[]): void {
+  // Join and remove tokens, so that the later steps see each token's real neighbours.
   markCounts(line, tokens);
   joinAmounts(line, tokens);
   removeRemarks(line, tokens);
 
-  // 2. Decide which keywords are arithmetic.
+  // Decide which keywords are arithmetic, and then which numbers no operator takes.
   markOperators(line, tokens);
   markBreaks(tokens);
   markPhrases(line, tokens);
-
-  // 3. Mark the numbers that no remaining operator takes and that their words show to be text.
   markIdentifiers(line, tokens);
-  if (!isAssignment) markSentenceNumbers(line, tokens);
-  if (!isAssignment && line.isFirstLine) markTitle(tokens);
+}
+
+/** Rewrites `tokens` so that all that is not arithmetic is text. Returns the line's sum keyword, if any. */
+export function markText(line: LineContext, tokens: Token[]): SumLabel | null {
+  markDates(line, tokens);
+  markSizes(tokens);
+  markRemarksAndKeywords(line, tokens);
+
+  // Mark the numbers that belong to the label.
+  markSentenceNumbers(line, tokens);
+  if (line.isFirstLine) markTitle(tokens);
   removeTypedAnswer(tokens);
 
-  // 4. Decide which symbols belong to the label, which depends on the numbers that remain.
-  if (!isAssignment) markSeparators(line, tokens);
-  if (!isAssignment) markDashes(line, tokens);
-  if (!isAssignment || tokens.some(isAmount)) markCountsOutsideArithmetic(tokens);
-  if (!isAssignment) {
-    markLabelOperators(line, tokens);
-    // The count of "2 bedrooms + hall" has now lost its operator.
-    markCountsOutsideArithmetic(tokens);
-  }
+  // Mark the symbols that belong to the label, which depends on the numbers that remain.
+  markSeparators(line, tokens);
+  markDashes(line, tokens);
+  markCountsOutsideArithmetic(tokens);
+  markLabelOperators(line, tokens);
+  // The count of "2 bedrooms + hall" has only now lost its operator.
+  markCountsOutsideArithmetic(tokens);
 
-  // 5. Each operator left is arithmetic, so the words beside it are operands.
-  markNames(line, tokens, isAssignment);
+  // Each operator left is arithmetic, so the words beside it are operands.
+  markNames(line, tokens, false);
   markRates(tokens);
-  return isAssignment ? null : extractSumLabel(line, tokens);
+  return extractSumLabel(line, tokens);
+}
+
+/** The right side of an assignment has no label: its dashes are operators, and 4人 is a value. */
+export function markAssignedText(line: LineContext, tokens: Token[]): void {
+  markRemarksAndKeywords(line, tokens);
+  removeTypedAnswer(tokens);
+  if (tokens.some(isAmount)) markCountsOutsideArithmetic(tokens);
+  markNames(line, tokens, true);
+  markRates(tokens);
 }

@@ -25,6 +25,8 @@ it.each([
   ['$450 budget', '450'],
   ['500 budget', '500'],
   ['45 for the party', '45'],
+  ['Flight 420 round trip', '420'],
+  ['車検 8万円の見積もり', '80,000'],
   ['Lunch 2028 税込', '2,230'],
 ])('keeps an amount on the first line: %s', (line, expected) => {
   expect(getResultTexts([line])).toEqual([expected]);

@@ -9,7 +9,7 @@ import {
   isMoney,
   isQuantity,
 } from '../tokenize/tokenQueries';
-import { COLUMN_WORDS } from '../vocabulary/contextWords';
+import { UNIT_PRICE_WORDS } from '../vocabulary/contextWords';
 
 function hasOperands(line: LineContext, tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);
@@ -19,7 +19,7 @@ function hasOperands(line: LineContext, tokens: Token[], index: number): boolean
   if (token.text === 'per') return isQuantity(next) && tokens[index + 2]?.kind === 'times';
   // The last word of "2 x price" is an operand. That of "2 x Latte 9.00" is a label.
   if (next.kind === 'word') {
-    const isLabel = findArithmeticNeighbor(tokens, index, 1) && !COLUMN_WORDS.has(next.text);
+    const isLabel = findArithmeticNeighbor(tokens, index, 1) && !UNIT_PRICE_WORDS.has(next.text);
     return endsOperand(previous) && !isLabel;
   }
   if (next.syntaxRole === 'text' || (next.syntaxRole === 'postfix' && token.kind !== 'plus')) {

@@ -32,7 +32,7 @@ export class LineEvaluator implements Scope {
   appliedTaxes: AppliedTax[] = [];
   private dependencies: Dependency[] = [];
   private readsAccumulator = false;
-  private hasMarkedPrices: boolean | undefined;
+  private isMarkedNote: boolean | undefined;
 
   constructor(
     readonly settings: CalculationSettings,
@@ -54,8 +54,8 @@ export class LineEvaluator implements Scope {
     // Reading the accumulator makes the line run on every evaluation, which each condition needs.
     const accumulator = this.getAccumulator();
     if (condition !== 'hasMarkedPrices') return accumulator[condition];
-    this.hasMarkedPrices ??= hasMarkedPrices(this.lines);
-    return this.hasMarkedPrices;
+    this.isMarkedNote ??= hasMarkedPrices(this.lines);
+    return this.isMarkedNote;
   }
 
   /** `previous` is this line's record from the previous evaluation, possibly for another text. */

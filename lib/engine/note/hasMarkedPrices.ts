@@ -5,10 +5,11 @@ const SAMPLE_LINE_COUNT = 30;
 const SAMPLE_LINE_LENGTH = 200;
 const MIN_MARKED_COUNT = 3;
 
-/** Whether each item on the note's first lines has a currency mark, cents or a unit. */
+/** Whether each item on the note's first lines has a currency mark or a unit. */
 export function hasMarkedPrices(lines: string[]): boolean {
   const styles = lines
     .slice(0, SAMPLE_LINE_COUNT)
+    .filter((text) => text.trim() !== '')
     .map(
       (text, index) =>
         parseSource(text.slice(0, SAMPLE_LINE_LENGTH), index === 0, () => undefined).priceStyle,

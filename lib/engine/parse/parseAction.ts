@@ -1,12 +1,12 @@
 import { LineError } from '../errors';
 import type { Assignment } from '../tokenize/lineStructure';
 import { isSumKind } from '../tokenize/token';
-import { getSpan, isPercent, isPrice } from '../tokenize/tokenQueries';
+import { getSpan, isMoney, isPercent, isPrice } from '../tokenize/tokenQueries';
 import {
   isDeductionLabel,
   isPaymentLabel,
   isRestatementLabel,
-  mentionsPayment,
+  namesPaymentMethod,
 } from '../vocabulary/labels';
 
 import { createChain, createSum, type Expression } from './expression';
@@ -48,11 +48,13 @@ function parsePayment(label: string, expression: Expression): Action {
   return { type: 'conditional', condition: 'isBelowTypedTotal', action, fallback };
 }
 
-function parseItem({ run, label }: MarkedLine): Action {
+function parseItem({ tokens, run, label }: MarkedLine): Action {
   const expression = parseExpression(run);
   if (label.name === '') return { type: 'value', expression };
   if (isRestatementLabel(label.name)) return { type: 'total', expression };
-  if (run.length === 1 && isPrice(run[0]) && isDeductionLabel(label.name)) {
+  // "1500円 学生割引" is a discounted price.
+  const startsWithPrice = isMoney(tokens[0]);
+  if (run.length === 1 && isPrice(run[0]) && !startsWithPrice && isDeductionLabel(label.name)) {
     return {
       type: 'value',
       expression: createChain(expression, [
@@ -61,7 +63,7 @@ function parseItem({ run, label }: MarkedLine): Action {
       ]),
     };
   }
-  return mentionsPayment(label.name)
+  return isPaymentLabel(label.name) || namesPaymentMethod(label.name)
     ? parsePayment(label.name, expression)
     : { type: 'value', expression };
 }

@@ -1,6 +1,6 @@
 import { requireLineError } from '../errors';
 import { isPureArithmetic } from '../mark/isPureArithmetic';
-import { markText } from '../mark/markText';
+import { markAssignedText, markText } from '../mark/markText';
 import { sliceSource } from '../normalize';
 import { selectRun } from '../select/selectRun';
 import {
@@ -17,7 +17,7 @@ import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 
 import { checkCounts } from './checkCounts';
 import { parseAction } from './parseAction';
-import { getPriceStyle, requirePriceMark } from './priceStyle';
+import { applyPriceStyle, getPriceStyle } from './priceStyle';
 import { EMPTY_LABEL, readLabel } from './readLabel';
 import type { Action, MarkedLine, Statement } from './statement';
 
@@ -59,7 +59,7 @@ function createStatement(
   const labelKind = label.isDashed ? 'dashedLabel' : 'label';
   const priceStyle = isItem(action) && label !== EMPTY_LABEL ? getPriceStyle(marked) : null;
   return {
-    action: action && requirePriceMark(action, priceStyle),
+    action: action && applyPriceStyle(action, priceStyle, marked),
     priceStyle,
     label: assignment ? sliceSource(line, assignment.start, assignment.end) : label.text,
     expressionText: sliceSource(line, expressionSpan.start, expressionSpan.end).trim(),
@@ -88,7 +88,8 @@ export function parseLine(wholeLine: LineContext): ParsedLine {
     if (isPureArithmetic(tokens)) {
       marked.run = tokens;
     } else {
-      marked.sumLabel = markText(line, tokens, assignment !== null);
+      if (assignment) markAssignedText(line, tokens);
+      else marked.sumLabel = markText(line, tokens);
       marked.run = selectRun(line, tokens);
       marked.label = readLabel(line, tokens, marked.run);
       checkCounts(marked);

@@ -3,19 +3,23 @@ import type { Token } from '../tokenize/token';
 import {
   areAdjacent,
   endsInCents,
+  isInteger,
   isMoney,
   isPlainNumber,
   isQuantity,
   joinTokenTexts,
 } from '../tokenize/tokenQueries';
-import { PARTICLES } from '../vocabulary/contextWords';
-import { hasEnding } from '../vocabulary/spellingTable';
+import { PARTICLES, PRICE_LEADING_WORDS } from '../vocabulary/contextWords';
 
+import type { Expression } from './expression';
 import { type Action, type MarkedLine, type PriceStyle, requireValues } from './statement';
 
 /** The forms that a model number, a size, a date or a score takes: 520, 4.2, 6x6, 10/12, 3-1. */
 const BARE_NUMBER = /^\d+(?:\.\d)?(?:[-/x×]\d+)*$/;
-const ROUND_NUMBER = /^\d*[05]0$/;
+/** Nearly always a price. */
+const MULTIPLE_OF_FIFTY = /^\d*[05]0$/;
+/** A size or a grade before its noun: 20x24 shed, 1000/6000 whetstone. */
+const NUMBER_PAIR = /^\d\d+[/x]\d\d+$/;
 const MIN_SENTENCE_WORD_COUNT = 5;
 const MIN_PHRASE_WORD_COUNT = 3;
 
@@ -27,49 +31,83 @@ function listsCounts(run: Token[], after: Token[]): boolean {
   );
 }
 
-/** Japanese has no spaces to count words by, but a particle touches a number in a sentence. */
-function touchesParticle(before: Token[], run: Token[], after: Token[]): boolean {
-  const word = before.at(-1);
-  return (
-    (areAdjacent(word, run[0]) && hasEnding(word?.text ?? '', PARTICLES)) ||
-    PARTICLES.some((particle) => after[0]?.text.startsWith(particle))
-  );
+function countEnglishWords(tokens: Token[]): number {
+  return joinTokenTexts(tokens)
+    .split(' ')
+    .filter((word) => /[a-z]/.test(word)).length;
 }
 
-/** Classifies how an item writes its amount. Null when it has only names or percentages. */
-export function getPriceStyle({ tokens, run }: MarkedLine): PriceStyle | null {
-  if (run.some((token) => isMoney(token) || isQuantity(token) || endsInCents(token))) {
-    return 'marked';
-  }
-  const before = tokens.slice(0, tokens.indexOf(run[0]));
-  const after = tokens.slice(tokens.indexOf(run[run.length - 1]) + 1);
-  if (listsCounts(run, after)) return 'counts';
-  if (!run.some(isPlainNumber) || run.some(({ kind }) => kind === 'name')) return null;
+/** Classifies a bare number by the words around it. */
+function getBareNumberStyle(before: Token[], run: Token[], after: Token[]): PriceStyle {
+  // Japanese has no spaces to count words by, but a particle follows a number in a sentence.
+  const precedesParticle =
+    areAdjacent(run.at(-1), after[0]) &&
+    PARTICLES.some((particle) => after[0].text.startsWith(particle));
+  if (precedesParticle) return 'inSentence';
+  if (PRICE_LEADING_WORDS.has(before.at(-1)?.text ?? '')) return 'plain';
 
-  const text = joinTokenTexts(run);
-  if (!BARE_NUMBER.test(text) || ROUND_NUMBER.test(text)) return 'plain';
-  const isWord = ({ kind }: Token): boolean => kind === 'word' || kind === 'literal';
-  const wordCount = joinTokenTexts(tokens.filter(isWord)).split(' ').length;
-  if (wordCount >= MIN_SENTENCE_WORD_COUNT || touchesParticle(before, run, after)) {
+  const beforeCount = countEnglishWords(before);
+  const afterCount = countEnglishWords(after);
+  if (beforeCount + afterCount >= MIN_SENTENCE_WORD_COUNT) return 'inSentence';
+  if (beforeCount === 0 && afterCount > 0 && NUMBER_PAIR.test(joinTokenTexts(run))) {
     return 'inSentence';
   }
-  // 1000/6000 whetstone
-  if (run.length > 1 && !before.some(isWord) && after.some(isWord)) return 'inSentence';
-  if (wordCount < MIN_PHRASE_WORD_COUNT) return 'plain';
-  return after.filter(isWord).length > 1 ? 'inSentence' : 'inPhrase';
+  if (beforeCount + afterCount < MIN_PHRASE_WORD_COUNT) return 'plain';
+  if (run.length > 1 || !isInteger(run[0], 1)) return 'inPhrase';
+  // "Number of people 4" may be read by a later line, unlike "freeze 3 for later".
+  return afterCount > 1 ? 'inSentence' : 'plain';
 }
 
 /**
- * In a note that marks its amounts, a list of counts is text, and a bare number fails if it is in a
- * sentence or in a phrase above the first item, where a note describes itself.
+ * Classifies how an item writes its amount. Null when that shows nothing about the note's other
+ * prices: it has a name, a percentage, or cents, which a whole price would not have.
  */
-export function requirePriceMark(item: Action, style: PriceStyle | null): Action {
-  if (style === null || style === 'marked' || style === 'plain') return item;
-  const checkedItem: Action = {
-    type: 'conditional',
-    condition: 'hasMarkedPrices',
-    action: style === 'counts' ? null : { type: 'error', error: new LineError('unmarkedNumber') },
-    fallback: item,
-  };
+export function getPriceStyle({ tokens, run }: MarkedLine): PriceStyle | null {
+  if (run.some((token) => isMoney(token) || isQuantity(token))) return 'marked';
+  const before = tokens.slice(0, tokens.indexOf(run[0]));
+  const after = tokens.slice(tokens.indexOf(run[run.length - 1]) + 1);
+  if (listsCounts(run, after)) return 'counts';
+  if (
+    !run.some(isPlainNumber) ||
+    run.some((token) => token.kind === 'name' || endsInCents(token))
+  ) {
+    return null;
+  }
+  const text = joinTokenTexts(run);
+  return BARE_NUMBER.test(text) && !MULTIPLE_OF_FIFTY.test(text)
+    ? getBareNumberStyle(before, run, after)
+    : 'plain';
+}
+
+function createMarkedNoteAction(action: Action | null, fallback: Action): Action {
+  return { type: 'conditional', condition: 'hasMarkedPrices', action, fallback };
+}
+
+/** Counts are not added to prices. They describe the note if they have no label and no item above. */
+function excludeCounts(
+  item: Action & { expression: Expression },
+  { tokens, run }: MarkedLine,
+): Action {
+  const unsummed: Action = { type: 'total', expression: item.expression };
+  const previous = tokens[tokens.indexOf(run[0]) - 1];
+  const hasLabel = previous !== undefined && !areAdjacent(previous, run[0]);
+  const isSum = run.every((token) => token.text !== '/');
+  if (!isSum) return createMarkedNoteAction(null, item);
+  return createMarkedNoteAction(hasLabel ? unsummed : requireValues(unsummed, null), item);
+}
+
+/**
+ * Restricts `item` in a note that marks its amounts. There a bare number fails if it is in a
+ * sentence, or in a phrase above the first item, where a note describes itself.
+ */
+export function applyPriceStyle(item: Action, style: PriceStyle | null, line: MarkedLine): Action {
+  if (item.type !== 'value' || style === null || style === 'marked' || style === 'plain') {
+    return item;
+  }
+  if (style === 'counts') return excludeCounts(item, line);
+  const checkedItem = createMarkedNoteAction(
+    { type: 'error', error: new LineError('unmarkedNumber') },
+    item,
+  );
   return style === 'inPhrase' ? requireValues(item, checkedItem) : checkedItem;
 }

@@ -21,7 +21,7 @@ export type Condition =
   'hasValues' | 'isBelowTotal' | 'isBelowTypedTotal' | 'hasDashedLabels' | 'hasMarkedPrices';
 
 /**
- * A marked amount has a currency mark, cents or a unit, and a plain one has none. A list of counts,
+ * A marked amount has a currency mark or a unit, and a plain one has neither. A list of counts,
  * and a bare number among a few words or in a whole sentence, may be no amount at all.
  */
 export type PriceStyle = 'marked' | 'plain' | 'counts' | 'inPhrase' | 'inSentence';
@@ -33,7 +33,7 @@ export type Action =
   | { type: 'assignment'; expression: Expression }
   /** Shows a result that no sum includes. */
   | { type: 'total'; expression: Expression }
-  /** A total with an amount typed after it. `fallback` replaces it when the two differ. */
+  /** An amount that restates a sum. `fallback` replaces it when the two differ. */
   | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
   /** Depends on other lines: 消費税 is a heading at the top of a note. */
   | { type: 'conditional'; condition: Condition; action: Action | null; fallback: Action | null }

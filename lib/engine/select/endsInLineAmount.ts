@@ -22,7 +22,12 @@ export function endsInLineAmount(tokens: Token[], runs: Run[]): boolean {
   if (otherTokens.length > 0 || !isPrice(amount) || !amount.value) return false;
   const before = tokens.slice(0, tokens.indexOf(amount));
   const [first, second] = before.filter((token) => token.value).slice(-2);
-  if (!first?.value || !second?.value || before.length === 2) return false;
+  if (!first?.value || !second?.value) return false;
+  // Three bare integers may be any list: Tips 5 10 50.
+  const hasOperator = before.some((token) => token.syntaxRole === 'infix');
+  if (!hasOperator && [first, second, amount].every((token) => /^\d+$/.test(token.text))) {
+    return false;
+  }
 
   // The count may precede the item's name. After the unit price, a name would start another item.
   const unitPrice = isPrice(second) ? second : first;

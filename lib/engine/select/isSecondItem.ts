@@ -6,7 +6,7 @@ import {
   endsInCents,
   isEnglishWord,
   isInteger,
-  isMoney,
+  endsLikeYenPrice,
   isPrice,
 } from '../tokenize/tokenQueries';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
@@ -14,7 +14,6 @@ import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';
 import { hasWordBefore, type Run } from './splitRuns';
 
 const MAX_PRICE_RATIO = 10;
-const YEN_PRICE_ENDING = /[08]$/;
 
 function isYen(tokens: Token[]): boolean {
   return tokens.some((token) => token.value?.currency === '¥');
@@ -45,7 +44,7 @@ function isInsideEnglishName(line: NormalizedLine, wordBefore: Token, textAfter:
     isProperName ||
     label.length !== 1 ||
     PREPOSITIONS.has(label[0].text) ||
-    label[0].text.endsWith('ed')
+    /(?:ed|\d)$/.test(label[0].text)
   );
 }
 
@@ -58,16 +57,15 @@ function isInsideJapaneseName(number: Token, { tokens, textBefore }: Run): boole
   );
 }
 
-/** Two items on a line are written alike. "Windows 11 Home ¥16,090" differs in several ways. */
-function countDifferences(wordBefore: Token, number: Token, { tokens, textBefore }: Run): number {
+/** Two items on a line are written alike. The numbers of "台北101 展望台 2,820円" differ in most ways. */
+function isUnlikeYenPrice(wordBefore: Token, number: Token, { tokens, textBefore }: Run): boolean {
   const [price] = tokens;
-  const ratio = (price.value?.amount.toNumber() ?? 0) / Number(number.text);
-  return [
-    isMoney(price) && !isDigit(price.text, 0),
-    areAdjacent(wordBefore, number) !== areAdjacent(textBefore.at(-1), price),
-    ratio >= MAX_PRICE_RATIO || ratio <= 1 / MAX_PRICE_RATIO,
-    !isEnglishWord(textBefore.at(-1)) && !YEN_PRICE_ENDING.test(number.text),
-  ].filter(Boolean).length;
+  if (!isYen(tokens) || endsLikeYenPrice(number)) return false;
+  const lacksPrefix = !isDigit(price.text, 0);
+  const differsInSpacing =
+    areAdjacent(wordBefore, number) !== areAdjacent(textBefore.at(-1), price);
+  const isFarSmaller = price.value?.amount.gte(MAX_PRICE_RATIO * Number(number.text));
+  return [lacksPrefix, differsInSpacing, isFarSmaller].filter(Boolean).length > 1;
 }
 
 /** Whether the unmarked `run` is an item of its own, like パン 150 beside 牛乳 200円. */
@@ -82,7 +80,7 @@ export function isSecondItem(
   const wordBefore = wordsBefore[wordsBefore.length - 1];
   if (QUALIFIER_WORDS.has(wordBefore.text)) return false;
   if (!nextRun || run.tokens.length > 1 || !isInteger(run.tokens[0])) return true;
-  if (countDifferences(wordBefore, run.tokens[0], nextRun) > 1) return false;
+  if (isUnlikeYenPrice(wordBefore, run.tokens[0], nextRun)) return false;
   return isEnglishWord(wordBefore)
     ? !isInsideEnglishName(line, wordBefore, nextRun.textBefore)
     : !isInsideJapaneseName(run.tokens[0], nextRun);

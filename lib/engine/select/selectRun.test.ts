@@ -8,9 +8,12 @@ describe('expression selection', () => {
     expect(getResultText(line)).toBe(expected);
   });
 
-  it('prefers a plain number to a quantity', () => {
-    expect(getResultText('鶏もも 450g 620')).toBe('620');
-  });
+  it.each(['鶏もも 450g 620', 'ビール 310×2 350ml'])(
+    'prefers a plain number to a quantity: %s',
+    (line) => {
+      expect(getResultText(line)).toBe('620');
+    },
+  );
 
   it.each([
     ['ビール×3 1500', '1,500'],
@@ -31,8 +34,9 @@ describe('expression selection', () => {
     ['封筒 長3 9800', '9,800'],
     ['Windows 11 Home ¥16,000', '16,000'],
     ['渋谷109 福袋 5,500円', '5,500'],
-    ['DOT 4 fluid 12.99', '12.99'],
+    ['DOT 4 brake fluid 12.99', '12.99'],
     ['529 plan: 50', '50'],
+    ['Jeans 501 W32 £6', '6'],
     ['Bach 6 Suites 19.95', '19.95'],
     ['ゲルペン0.38 黒 120円', '120'],
     ['タイヤ 155/65R14 6,000円×4本', '24,000'],
@@ -68,6 +72,9 @@ describe('expression selection', () => {
     '卵 240 パン 150円',
     '卵240パン150',
     'bread 3 milk $2',
+    'Dinner 85 tip $8',
+    'Lunch 12 tip: 3',
+    'お茶129 弁当 598円',
     '牛乳198 米2,980円',
     'りんご 2個 100円 バナナ 200円',
     'Forever 21 refund +$30',

@@ -22,7 +22,7 @@ export function selectRun(line: NormalizedLine, tokens: Token[]): Token[] {
   const conflictingRuns = runs.filter(
     (run, index) =>
       ranks[index] === bestRank ||
-      (ranks[index] >= RANK.plain && isSecondItem(line, run, runs[index + 1], selected)),
+      (ranks[index] === RANK.plain && isSecondItem(line, run, runs[index + 1], selected)),
   );
   if (conflictingRuns.length === 1) return selected.tokens;
   throw new LineError(

@@ -4,6 +4,7 @@ import {
   isAdjustment,
   isInteger,
   isMoney,
+  isQuantity,
   isSign,
   type Neighbor,
   startsOperand,
@@ -18,9 +19,11 @@ export function hasWordBefore(run: Run): boolean {
 
 /** A sign starts an amount of its own after = or after a name with a number: Forever 21 refund +$30. */
 function startsAmount(tokens: Token[], index: number, previous: Neighbor): boolean {
-  // 円 may follow only the last term of a sum, so before it only a short integer is part of a name.
-  const maxDigitCount = tokens[index + 1]?.value?.currency === '¥' ? 2 : Infinity;
-  const followsName = isInteger(previous, maxDigitCount) && tokens[index - 1].kind === 'word';
+  // Whoever subtracts dollars marks both amounts, so the 6021 of "Card 6021 used -$25" is a code.
+  const subtractsDollars =
+    tokens[index].kind === 'negative' && tokens[index + 1]?.value?.currency !== '¥';
+  const isNameNumber = isQuantity(previous) || isInteger(previous, subtractsDollars ? Infinity : 2);
+  const followsName = isNameNumber && tokens[index - 1].kind === 'word';
   const isSignedMoney = isSign(tokens[index]) && isMoney(tokens[index + 1]);
   return (
     startsOperand(tokens[index]) ||

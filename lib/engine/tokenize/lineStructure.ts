@@ -13,7 +13,7 @@ const BULLET = '[・•●○◯◎■□◆◇★☆▶▷►☐☑☒✓✔✅
 const CHECK_BOX = '(?:[-*] )?\\[[ x✓]?\\]';
 /** 1. and 1) and (1), unless an operator or nothing follows. */
 const ITEM_NUMBER =
-  '(?:\\d{1,3}\\.(?!\\d)|\\(?\\d{1,2}\\)|[a-z]\\))(?! *(?:[-−+*×/÷^(=²³]|x[ \\d]|$))';
+  '(?:\\d{1,3}\\.(?!\\d)|(?:\\((?!0))?\\d{1,2}\\)|[a-z]\\))(?! *(?:[-−+*×/÷^(=²³]|x[ \\d]|$))';
 const LIST_MARKER = new RegExp(` *(?:(?:${BULLET}|${CHECK_BOX}|${ITEM_NUMBER}) *){0,2}`, 'y');
 
 const ASSIGNMENT = new RegExp(

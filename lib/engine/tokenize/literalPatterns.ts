@@ -41,7 +41,8 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   ratio: '\\d{1,2}(?:[:対]\\d{1,2})+(?![\\d.,])',
   nominalSize: `\\d{1,2}(?:x\\d{1,2}){1,2}(?:"|[ -](?:${SIZED_NOUN})s?\\b|(?= - [$€£]))`,
   lumberSize: '[1-4]x[2-8]s\\b',
-  idiom: '(?:24/7|50/50|60/40|70/30|80/20|85/15|93/7)(?= [a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
+  idiom:
+    '(?:24/7|50/50|60/40|70/30|80/20|85/15|93/7)(?= (?!x )[a-z])|(?<=open )24/7|40[13]\\([kb]\\)',
   dottedVersion: '\\d{1,4}(?:\\.\\d{1,4}){2,3}(?![\\d円])',
   streetAddress: `\\d{1,2}丁目[-−\\d]*|(?:\\d{1,4}[-/])?\\d{1,5} (?:\\d{0,3}[a-z]+\\.? ){1,3}(?:${STREET_TYPE})\\b`,
 });
@@ -51,6 +52,7 @@ export const LITERAL_AT_LETTER = compileAlternatives({
   canadianPostalCode: '[a-z]\\d[a-z] \\d[a-z]\\d\\b',
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
   dayAndMonth: `(?:by|on|due|until|ending|starting|commencing|w/[ce]) ${DAY}/${MONTH}${NUMBER_END}`,
+  ageGroup: '(?:under|over) \\d\\d?s\\b',
   schoolGrade: '[小中高][1-6](?![\\d/.,万千百円])',
   serialNumber: 'no\\. ?[a-z]{0,3}\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
@@ -61,11 +63,11 @@ export const LITERAL_AT_LETTER = compileAlternatives({
 });
 
 export const LITERAL_AT_SYMBOL = compileAlternatives({
-  maskedNumber: '\\*{3}[-* ]{0,16}\\d{4,5}(?![\\d.,円])',
+  maskedNumber: '\\*{4}[-* ]{0,16}\\d{4}(?![\\d.,円])',
   shortYear: "(?<= )'\\d\\d(?![\\d.,])",
   rule: '[-−]{3,}|={2,}|\\*{2,}|\\+{3,}',
-  numberSign: '[#№](?: (?=\\d))?[^ ()]+(?:(?: \\d+){2,}$)?',
+  numberSign: '[#№](?: (?=\\d))?[^ ()]+(?:(?: \\d{4}){2,}$)?',
   postalCode: '〒 ?[-−\\d]+',
   internationalPhone: '\\+\\d{1,3}[- ]\\(?\\d{1,4}\\)?[- ]\\d{3,4}[- ]\\d{4}(?!\\d)',
-  areaCodePhone: '\\(\\d{2,4}\\) ?\\d{3,4}-\\d{4}(?!\\d)',
+  areaCodePhone: '\\(\\d{2,4}\\) ?\\d{3,4}[- ]\\d{4}(?!\\d)',
 });

@@ -1,5 +1,5 @@
 import { isLoneX } from '../vocabulary/spellingTable';
-import { ORDINAL_INFIXES, ORDINAL_SUFFIXES, TIMED_ACTIONS } from '../vocabulary/suffixes';
+import { ORDINAL_INFIXES, ORDINAL_SUFFIXES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES } from '../vocabulary/units';
 
 import {
@@ -14,7 +14,7 @@ import { findIdentifierEnd } from './findIdentifierEnd';
 import { getWordKind, isWordEnd, matchKeyword } from './matchKeyword';
 import { createToken, type LineContext, type Token } from './token';
 
-const JAPANESE_VERB = /^(?:だけ|ほど|[くぐ]らい)?[一-鿿]{0,2}[ぁ-ゖ]{0,4}[うくすむるただ]$/;
+const JAPANESE_VERB = /^[一-鿿]{1,2}[ぁ-ゖ]{0,2}[うくすむるただ]$/;
 const MIN_SENTENCE_AMOUNT = 100;
 
 /** Whether an amount may end at `index`: no letters follow, or only a keyword or a filler word. */
@@ -33,11 +33,7 @@ function isOrdinal(suffix: string): boolean {
 
 /** A particle or a verb is no counter: 60万らしい, 1840払った, 15分煮る. */
 function continuesSentence({ value }: Token, letters: string): boolean {
-  if (value?.unit) {
-    return (
-      value.unit.dimension === 'time' && (JAPANESE_VERB.test(letters) || TIMED_ACTIONS.has(letters))
-    );
-  }
+  if (value?.unit) return value.unit.dimension === 'time' && JAPANESE_VERB.test(letters);
   return (
     Boolean(value?.amount.gte(MIN_SENTENCE_AMOUNT)) &&
     (isHiragana(letters, 0) || JAPANESE_VERB.test(letters))

@@ -1,7 +1,7 @@
 import { isUpperCaseAt } from '../normalize';
 import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
 import type { Value } from '../values/value';
-import { isLoneX, matchSpelling, type Spelling } from '../vocabulary/spellingTable';
+import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
 import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
@@ -9,36 +9,29 @@ import { isDigit, isLatinLetter, isLetter, skipPattern, skipSpaces } from './cha
 import { findIdentifierEnd } from './findIdentifierEnd';
 import { endsAmount } from './readAttachedWord';
 import { readNumeral } from './readNumeral';
-import { readConversion } from './readUnitPhrase';
 import type { LineContext } from './token';
 
-export const TAX_FLAG = /(?<=\.\d\d )[ghms] ?$/y;
+/** The letters that a receipt prints after a price and that are also units. */
+export const TAX_FLAG = /(?<=\.\d\d )[gh] ?$/y;
 const ONE_TENTH = new ExactDecimal('0.1');
 const TENTHS_SUBUNITS = [
   { character: '分', factor: ONE_HUNDREDTH },
   { character: '厘', factor: new ExactDecimal('0.001') },
 ];
 
-function precedesWord(line: LineContext, index: number): boolean {
-  const start = skipSpaces(line.text, index);
-  return (
-    isLatinLetter(line.text, start) && !isLoneX(line.text, start) && !readConversion(line, start)
-  );
-}
-
 function isUnitSpelling(line: LineContext, spelling: string, start: number): boolean {
   const { text } = line;
   const end = start + spelling.length;
-  // A capital T is never a tonne, and a capital after a price with cents is a receipt's tax flag.
-  const mayBeFlag = spelling === 't' || skipPattern(TAX_FLAG, text, start) > start;
-  if (mayBeFlag && isUpperCaseAt(line, start)) return false;
+  // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
+  if (spelling === 't' && isUpperCaseAt(line, start)) return false;
+  // "FOIL 4.00 H" is a receipt's line, and "Mon 7.50 H" is not.
+  const isInCapitals = isUpperCaseAt(line, start) && (spelling !== 'h' || isUpperCaseAt(line, 1));
+  if (skipPattern(TAX_FLAG, text, start) > start && isInCapitals) return false;
   if (text.startsWith('合計', start)) return false;
   // 2 t-shirts
   if (isLatinLetter(text, end + 1) && text[end] === '-') {
     return findIdentifierEnd(line, start, end) === end;
   }
-  // 80s night
-  if (spelling === 's' && isDigit(text, start - 1) && precedesWord(line, end)) return false;
   // 20 in cash, 15 second hand
   if ((spelling !== 'in' && spelling !== 'second') || text[start - 1] !== ' ') return true;
   const nextStart = skipSpaces(text, end);

@@ -73,9 +73,7 @@ export function readWord(line: LineContext, start: number, followsOperand: boole
   if (keyword && !isHyphenated) return createToken(keyword.meaning, text, start, keywordEnd);
 
   const wordEnd = findJapaneseWordEnd(line, start, skipPattern(LETTERS, text, start));
-  const isLatinEnding =
-    (isLatinLetter(text, wordEnd - 1) || text[wordEnd - 1] === '_') &&
-    !isLatinLetter(text, wordEnd);
+  const isLatinEnding = isLatinLetter(text, wordEnd - 1) && !isLatinLetter(text, wordEnd);
   const end = isLatinEnding ? findIdentifierEnd(line, start, wordEnd) : wordEnd;
   const word = text.slice(start, end);
   return createToken(

@@ -1,5 +1,5 @@
 import type { Span } from '../types';
-import { YEAR } from '../vocabulary/identifiers';
+import { PLAUSIBLE_YEAR } from '../vocabulary/identifiers';
 
 import { isLatinLetter } from './characters';
 import { isSumKind, type Token } from './token';
@@ -85,11 +85,16 @@ export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
 }
 
 export function isYear(token: Token): boolean {
-  return YEAR.test(token.text);
+  return PLAUSIBLE_YEAR.test(token.text);
 }
 
 export function endsInCents(token: Token): boolean {
   return /\.\d\d$/.test(token.text);
+}
+
+/** Most yen prices end in 0 or 8. */
+export function endsLikeYenPrice(token: Token): boolean {
+  return /[08]$/.test(token.text);
 }
 
 /** The 引き of 20%引き or the 増 of 2割増. */

@@ -19,7 +19,7 @@ export const PRICE_LEADING_WORDS =
   createWordSet(`:, paid, pay, pays, spent, cost, costs, owe, owes, owed,
   lent, borrowed, saved, earned, charged, withdrew, sent, gave, quoted, wanted, wants`);
 
-/** Words that start a new clause, so the number before them ends its own. */
+/** Words that start another clause, so a number before one is read as if it ended the line. */
 export const CONJUNCTIONS = createWordSet('if, unless, but, because, when');
 
 /** Words that commonly follow an amount. */
@@ -39,38 +39,52 @@ export const APPROXIMATION_WORDS = createWordSet('about, around, approx, roughly
 /** On a line with one of these, the number after "at" or "to" is a temperature. */
 export const OVEN_WORDS = createWordSet('bake, oven, preheat, roast, cook, fry, grill');
 
-/** After one of these, a quantity is a term or a schedule and not an item: valid for 30 days. */
-export const TERM_WORDS =
-  createWordSet(`open, opens, closed, within, every, valid, returns, expires,
-  warranty`);
-export const TERM_ENDINGS = splitWords('営業, 営業時間, 受付時間, 開館, 有効期限, 有効期間');
+/** A duration after one of these is a schedule or a deadline, and not an item: valid for 30 days. */
+export const SCHEDULE_WORDS =
+  createWordSet(`open, opens, closed, within, every, valid, 営業, 営業時間,
+  受付時間, 開館, 有効期限, 有効期間, 見積有効期限`);
 
 /** A first line that ends in one of these names the note: Cafe 54 invoice, 100万円貯金計画. */
-export const TITLE_ENDINGS = splitWords(`budget, invoice, estimate, quote, trip, list, plan, recipe,
-  receipt, challenge, materials, project, party, expenses, costs, timesheet, kitty, diy, メモ, 旅行, 見積,
+export const TITLE_ENDINGS = splitWords(`budget, invoice, estimate, quote, list, recipe,
+  receipt, challenge, materials, project, timesheet, kitty, diy, メモ, 旅行, 見積,
   見積もり, 見積書, 請求書, 家計簿, 計画, リスト, 明細, レシート, レシピ, 比較, 見直し, チャレンジ`);
 
 /** Words that label one side of a size: 幅120×奥行60. */
-export const DIMENSION_WORDS = createWordSet(
+export const SIDE_WORDS = createWordSet(
   '幅, 横幅, 奥行, 奥行き, 高さ, 縦, 横, 厚さ, 厚み, 深さ, 丈',
 );
 
 /** A product after one of these is a size. */
-export const SIZE_ENDINGS = splitWords('size, dimensions, サイズ, 寸法, 内寸, 外寸');
+export const SIZE_WORDS = createWordSet(
+  'size, dimensions, サイズ, サイズは, 寸法, 寸法は, 内寸, 外寸',
+);
+
+/** On a line with one of these, the sides of a size are multiplied. */
+export const AREA_ENDINGS = splitWords(
+  'area, volume, sq, sqft, square, cubic, 面積, 体積, 容積, 容量',
+);
 
 /** Between working hours and a duration, these subtract: 9:00〜18:00 休憩1時間. */
 export const BREAK_WORDS = createWordSet(
   '休憩, うち休憩, 休, 昼休み, 昼休憩, break, lunch, unpaid',
 );
 
+/** Words that a receipt prints between x and the unit price: 2コX単158. */
+export const UNIT_PRICE_WORDS = createWordSet('単, 単価');
+
 /** Words that may separate the unit price, the count and the amount of one item. */
 export const COLUMN_WORDS = createWordSet(
   '単, 単価, 数量, 金額, 計, で, at, each, ea, qty, total, net',
 );
 
+/** Words that start a remark after an amount and a dash. */
+export const REMARK_WORDS = createWordSet(
+  'paid, unpaid, due, cash, card, done, optional, 現金, カード, 済, 支払済, 未払い',
+);
+
 export const POSSESSIVES = createWordSet('my, our, his, her, their');
 
-export const PARTICLES = splitWords('は, が, を, に, で, の, と, から, まで');
+export const PARTICLES = splitWords('は, が, を, に, の');
 
 export const WEEKDAYS =
   createWordSet(`月, 火, 水, 木, 金, 土, 日, 祝, mon, tue, tues, wed, thu, thur,

@@ -50,7 +50,7 @@ export const KEYWORDS = createSpellingTable<TokenKind>([
   ['tax', '税, tax, sales tax'],
   ['reducedRate', '軽減, 軽減税, 軽減税率, reduced tax'],
   ['discount', '割引, 割引き, 値引, 値引き, discount'],
-  ['off', '引, 引き, 引くらい, オフ, 値下げ, off, off of, off the, cr'],
+  ['off', '引, 引き, 引くらい, オフ, 値下げ, off, off of, off the'],
   ['markup', '増, 増し, 割増, 割増し, 値上げ, アップ'],
   ['half', '半額, 半分, half off, half price'],
   ['roundDown', '切り捨て, 切捨て, 切捨, round down, rounded down'],

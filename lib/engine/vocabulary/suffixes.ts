@@ -52,9 +52,6 @@ export const FILLER_SUFFIXES =
   createWordSet(`ish, くらい, ぐらい, ほど, 程, 程度, 前後, ずつ, です, でした,
   だった, 也, 強, 弱, 以上, 以下, 以内, まで, から, のみ, だけ, は, が, に, も, 対象, 対象額, 軽, 内, 外, 込, 非`);
 
-/** Nouns that act as a verb after a duration: 3分加熱. */
-export const TIMED_ACTIONS = createWordSet('加熱, 焼成, 発酵, 放置, 浸水, 加圧, 勤務, 残業, 作業');
-
 /** A number that one of these directly follows is part of a word: 2次会, 1月分. */
 export const ORDINAL_SUFFIXES = splitWords('次会, 番, 号, 階, 位, 月, 年生, 年度');
 
