@@ -127,6 +127,12 @@ function isInsideArithmetic(tokens: Token[], index: number): boolean {
     const before = tokens.slice(0, index);
     return before.some(endsOperand) && !before.some(isMoney(right) ? isMoney : isPrice);
   }
+  // In "2 coffees + cake $12" the plus joins the parts of a label.
+  if (!left && right?.kind === 'plus') {
+    const plusIndex = tokens.indexOf(right, index);
+    const precedesLabel = tokens[plusIndex + 1]?.kind === 'word';
+    if (precedesLabel && isMoney(findArithmeticNeighbor(tokens, plusIndex, 1))) return false;
+  }
   if (expectsOperand(left) && left?.kind !== 'discount') return true;
   return (
     (right?.syntaxRole === 'infix' && right.kind !== 'discount') || right?.kind === 'conversion'

@@ -22,6 +22,7 @@ function getSignKind(dash: Token): TokenKind {
 
 function isListMarker(tokens: Token[]): boolean {
   const [marker, next] = tokens;
+  if (marker.text === '^') return next?.kind === 'word';
   if (marker.text !== '-' && marker.text !== '*') return false;
   if (!areAdjacent(marker, next)) {
     return tokens.some(

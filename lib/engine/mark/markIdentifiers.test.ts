@@ -22,6 +22,7 @@ it.each([
   'Sort code 00-11-22',
   'レジ2-5531',
   'Room 614',
+  'Tax code is 1257L',
   '経理は内線2204',
   'Order # 114-5529031',
 ])('ignores identifiers: %s', (line) => {

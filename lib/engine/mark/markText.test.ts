@@ -1,7 +1,7 @@
 import { getResultText } from '@/test/support/engineResults';
 
 describe('text that holds digits', () => {
-  it.each(['※ 300円', '// 1 + 2', '# Plan 2', '======'])(
+  it.each(['※ 300円', '// 1 + 2', '# Plan 2', '======', '^ see above'])(
     'ignores comments, headings and rules: %s',
     (line) => {
       expect(getResultText(line)).toBe('');
@@ -32,6 +32,8 @@ describe('text that holds digits', () => {
     '3/15(月)',
     'March 15, 2027',
     'June 11-13',
+    'Oct 5, 12, 19',
+    "'98 season",
     '納期 2/4',
     'Pay by 21/11',
     'Hours, week ending 14/3',
@@ -63,12 +65,18 @@ describe('text that holds digits', () => {
     expect(getResultText('1200円 × 7:30 + 500')).toBe('?syntax');
   });
 
-  it.each(['卵 6個', '3日目', '180℃', '3 eggs', '100円ショップ', '2 bedrooms + hallway', '(3個)'])(
-    'ignores counts outside arithmetic: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('');
-    },
-  );
+  it.each([
+    '卵 6個',
+    '3日目',
+    '180℃',
+    '3 eggs',
+    '100円ショップ',
+    '2 bedrooms + hallway',
+    '(3個)',
+    'そぼろ(2人×5日分)',
+  ])('ignores counts outside arithmetic: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
 
   it.each(['2〜3個', '2、3滴', 'Bake 10-15 min', '1-2 limes', 'Seats 5-8'])(
     'ignores ranges of counts: %s',
@@ -115,6 +123,7 @@ describe('text that holds digits', () => {
     ['Rent 1200 due Friday', '1,200'],
     ['Piano lesson 45', '45'],
     ['Item 50', '50'],
+    ['Sponge 85p', '0.85'],
     ['Uber 12 home', '12'],
     ['Food 800ish', '800'],
     ['歯医者で1840払った', '1,840'],
@@ -138,6 +147,7 @@ describe('text that holds digits', () => {
     ['ランチ 12/4人', '3'],
     ['9000円を3人で割る', '3,000'],
     ['3 apples × 120', '360'],
+    ['4 times x $45', '180'],
     ['プリン 2コX単120', '240'],
   ])('skips a counter inside arithmetic: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
@@ -166,6 +176,7 @@ describe('text that holds digits', () => {
     ['東京-大阪 14,000円', '14,000'],
     ['Uber - airport - $35', '35'],
     ['Disney+ 990', '990'],
+    ['2 coffees + cake $12', '12'],
     ['Internet + 2 mobiles 160', '160'],
   ])('ignores operators that join the words of a label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);

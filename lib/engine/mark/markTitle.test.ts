@@ -14,7 +14,7 @@ it('ignores a year on the first line only', () => {
   expect(getResultTexts(['Budget 2028', 'Lunch 2028'])).toEqual(['', '2,028']);
 });
 
-it.each(['Studio 17 invoice', '10x12 shed materials', '50万円貯金計画'])(
+it.each(['Studio 17 invoice', '10x12 shed materials', 'New pole barn 30x40', '50万円貯金計画'])(
   "ignores a number in the note's name: %s",
   (line) => {
     expect(getResultTexts([line])).toEqual(['']);

@@ -16,6 +16,7 @@ import { hasEnding } from '../vocabulary/spellingTable';
 const PERIOD = new RegExp(`^(?:${RECENT_YEAR}(?:[-/]\\d\\d?)?|${MONTH}/${DAY}-${DAY})$`);
 /** 54, 7s, 10x12, 50/30/20. */
 const NAME_NUMBER = /^\d\d?(?:s|(?:[x/]\d\d)*)$/;
+const SIZE = /^\d\dx\d\d$/;
 const WORD_JOINERS = new Set(['-', 'の']);
 
 function isOperator(token: Neighbor): boolean {
@@ -43,8 +44,11 @@ export function markTitle(tokens: Token[]): void {
   if (isOperator(tokens[start - 1]) || isOperator(tokens[end])) return;
 
   const numberTokens = tokens.slice(start, end);
+  const text = joinTokenTexts(numberTokens);
+  const isSize = SIZE.test(text) && tokens.filter(isWordLike).length > 2;
   if (
-    PERIOD.test(joinTokenTexts(numberTokens)) ||
+    PERIOD.test(text) ||
+    isSize ||
     isPartOfName(tokens.slice(0, start), numberTokens, tokens.slice(end))
   ) {
     for (const token of numberTokens) setKind(token, 'literal');

@@ -88,7 +88,14 @@ function isRemarkOnLabel(line: LineContext, group: Group): boolean {
     return inner.every(isText);
   }
   if (before.length === 0) return containsText && !containsOperator(group);
-  return containsText || !containsOperator(group) || before.some(isPrice) || after.some(isPrice);
+  const hasOnlyCounts = inner.every((token) => token.kind === 'count' || isOperator(token));
+  return (
+    containsText ||
+    hasOnlyCounts ||
+    !containsOperator(group) ||
+    before.some(isPrice) ||
+    after.some(isPrice)
+  );
 }
 
 function isRemark(line: LineContext, group: Group): boolean {

@@ -5,12 +5,15 @@ const PLAIN_ITEMS = ['Tyre 40', 'Tube 8', 'Chain 25'];
 const SENTENCE = 'Parts for the old Raleigh 531';
 
 describe('in a note that marks its prices', () => {
-  it.each([SENTENCE, '700/25 tyres', 'save 3 for next year', 'バスは205に乗る'])(
-    'refuses a bare number in a sentence: %s',
-    (line) => {
-      expect(getLastResultText([...MARKED_ITEMS, line])).toBe('?syntax');
-    },
-  );
+  it.each([
+    SENTENCE,
+    '700/25 tyres',
+    'シャトル500 1ダース',
+    'save 3 for next year',
+    'バスは205に乗る',
+  ])('refuses a bare number in a sentence: %s', (line) => {
+    expect(getLastResultText([...MARKED_ITEMS, line])).toBe('?syntax');
+  });
 
   it('leaves a sentence above the items out of the total', () => {
     expect(getTotalText([SENTENCE, ...MARKED_ITEMS])).toBe('73');

@@ -9,7 +9,7 @@ import {
   isQuantity,
   joinTokenTexts,
 } from '../tokenize/tokenQueries';
-import { PARTICLES, PRICE_LEADING_WORDS } from '../vocabulary/contextWords';
+import { PARTICLES, PRICE_LEADING_WORDS, PRICE_TRAILING_WORDS } from '../vocabulary/contextWords';
 
 import type { Expression } from './expression';
 import { type Action, type MarkedLine, type PriceStyle, requireValues } from './statement';
@@ -52,7 +52,9 @@ function getBareNumberStyle(before: Token[], run: Token[], after: Token[]): Pric
   if (beforeCount === 0 && afterCount > 0 && NUMBER_PAIR.test(joinTokenTexts(run))) {
     return 'inSentence';
   }
-  if (beforeCount + afterCount < MIN_PHRASE_WORD_COUNT) return 'plain';
+  const isBetweenWords =
+    beforeCount > 0 && afterCount > 0 && !PRICE_TRAILING_WORDS.has(after[0].text);
+  if (!isBetweenWords && beforeCount + afterCount < MIN_PHRASE_WORD_COUNT) return 'plain';
   if (run.length > 1 || !isInteger(run[0], 1)) return 'inPhrase';
   // "Number of people 4" may be read by a later line, unlike "freeze 3 for later".
   return afterCount > 1 ? 'inSentence' : 'plain';
@@ -73,6 +75,10 @@ export function getPriceStyle({ tokens, run }: MarkedLine): PriceStyle | null {
   ) {
     return null;
   }
+  // A number that ends a word and precedes a count may be a model: シャトル500 1ダース.
+  const mayBeModel =
+    isInteger(run[0]) && before.at(-1)?.kind === 'word' && areAdjacent(before.at(-1), run[0]);
+  if (run.length === 1 && mayBeModel && after[0]?.value) return 'inSentence';
   const text = joinTokenTexts(run);
   return BARE_NUMBER.test(text) && !MULTIPLE_OF_FIFTY.test(text)
     ? getBareNumberStyle(before, run, after)

@@ -37,6 +37,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
   zeroPaddedCode: '\\d{1,8}[-−/]0\\d[-/\\d]*',
   postalCode: '\\d{3}-\\d{4}(?= ?[^ \\d]{1,4}[都道府県市区])',
+
   tyreSize: '\\d{3}/\\d\\d ?r\\d\\d',
   ratio: '\\d{1,2}(?:[:対]\\d{1,2})+(?![\\d.,])',
   nominalSize: `\\d{1,2}(?:x\\d{1,2}){1,2}(?:"|[ -](?:${SIZED_NOUN})s?\\b|(?= - [$€£]))`,
@@ -53,18 +54,19 @@ export const LITERAL_AT_LETTER = compileAlternatives({
   email: '[\\w.+-]{1,64}@[\\w-]{1,64}\\.[a-z][\\w.]*',
   dayAndMonth: `(?:by|on|due|until|ending|starting|commencing|w/[ce]) ${DAY}/${MONTH}${NUMBER_END}`,
   ageGroup: '(?:under|over) \\d\\d?s\\b',
+  taxCode: 'tax code[a-z ,:]{1,20}\\d{3,4}[lmt]\\b',
   schoolGrade: '[小中高][1-6](?![\\d/.,万千百円])',
   serialNumber: 'no\\. ?[a-z]{0,3}\\d[^ ]*(?:(?: \\d+){2,}$)?',
   phone: '(?:tel|phone|fax|call|電話|電話番号)[ :.]*\\d+(?:[-−]\\d{2,4})+',
   monthNameAndYear: `${MONTH_NAME},? ${RECENT_YEAR}${NUMBER_END}`,
   monthNameAndDay:
-    `${MONTH_NAME} ?${ORDINAL_DAY}(?:[-~]${ORDINAL_DAY})?${NUMBER_END}` +
+    `${MONTH_NAME} ?${ORDINAL_DAY}(?:[-~]${ORDINAL_DAY}|(?:, ${ORDINAL_DAY}){2,})?${NUMBER_END}` +
     `(?:,? ${RECENT_YEAR}${NUMBER_END})?`,
 });
 
 export const LITERAL_AT_SYMBOL = compileAlternatives({
   maskedNumber: '\\*{4}[-* ]{0,16}\\d{4}(?![\\d.,円])',
-  shortYear: "(?<= )'\\d\\d(?![\\d.,])",
+  shortYear: "(?<![^ ])'\\d\\d(?![\\d.,])",
   rule: '[-−]{3,}|={2,}|\\*{2,}|\\+{3,}',
   numberSign: '[#№](?: (?=\\d))?[^ ()]+(?:(?: \\d{4}){2,}$)?',
   postalCode: '〒 ?[-−\\d]+',

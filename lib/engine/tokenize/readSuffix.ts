@@ -2,7 +2,7 @@ import { isUpperCaseAt } from '../normalize';
 import { ExactDecimal, ONE_HALF, ONE_HUNDREDTH } from '../values/decimal';
 import type { Value } from '../values/value';
 import { matchSpelling, type Spelling } from '../vocabulary/spellingTable';
-import { type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
+import { PENCE, type Suffix, SUFFIXES, WORDS_AFTER_INCHES } from '../vocabulary/suffixes';
 import { COOKING_MEASURES, type Unit, UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 import { isDigit, isLatinLetter, isLetter, skipPattern, skipSpaces } from './characters';
@@ -13,6 +13,8 @@ import type { LineContext } from './token';
 
 /** The letters that a receipt prints after a price and that are also units. */
 export const TAX_FLAG = /(?<=\.\d\d )[gh] ?$/y;
+/** The p of Sponge 85p. After a Japanese word it is points, and after 1 to 12 it may be pm. */
+const PENCE_MARK = /(?<=[a-z][ :@×-]{1,3}(?:1[3-9]|[2-9]\d))p\b/y;
 const ONE_TENTH = new ExactDecimal('0.1');
 const TENTHS_SUBUNITS = [
   { character: '分', factor: ONE_HUNDREDTH },
@@ -97,7 +99,7 @@ export function applySuffix(text: string, value: Value, suffix: Suffix, end: num
     }
     case 'cents':
       value.amount = value.amount.times(ONE_HUNDREDTH);
-      value.currency = '$';
+      value.currency = suffix.currency;
       return end;
     case 'percent':
       value.amount = value.amount.times(ONE_HUNDREDTH);
@@ -119,7 +121,10 @@ export function readSuffix(
   numberEnd: number,
 ): { kind: Suffix['kind']; end: number } | null {
   const start = skipSpaces(line.text, numberEnd);
-  const suffix = matchSpelling(SUFFIXES, line.text, start);
+  const isPence = skipPattern(PENCE_MARK, line.text, start) > start && !isUpperCaseAt(line, start);
+  const suffix = isPence
+    ? { text: 'p', meaning: PENCE }
+    : matchSpelling(SUFFIXES, line.text, start);
   if (!suffix || !isSuffix(line, value, suffix, start)) return null;
   const end = applySuffix(line.text, value, suffix.meaning, start + suffix.text.length);
   return { kind: suffix.meaning.kind, end };

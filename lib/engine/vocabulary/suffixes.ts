@@ -21,9 +21,11 @@ const OTHER_COUNTERS = `people, ppl, pax, children, guests, nights, months, year
 const PRICE_NOUNS = '円ショップ, 円均一, 円玉, 円札, 円硬貨, 円切手, 円カット, 円寿司';
 
 export type Suffix =
-  | { kind: 'currency' | 'priceNoun'; currency: Currency }
+  | { kind: 'currency' | 'priceNoun' | 'cents'; currency: Currency }
   | { kind: 'unit'; unit: Unit }
-  | { kind: 'percent' | 'tenths' | 'cents' | 'counter' };
+  | { kind: 'percent' | 'tenths' | 'counter' };
+
+export const PENCE: Suffix = { kind: 'cents', currency: '£' };
 
 export const SUFFIXES = createSpellingTable<Suffix>([
   ...CURRENCY_SPELLINGS.map(([currency, list]): [Suffix, string] => [
@@ -34,7 +36,8 @@ export const SUFFIXES = createSpellingTable<Suffix>([
   [{ kind: 'priceNoun', currency: '¥' }, PRICE_NOUNS],
   [{ kind: 'percent' }, '%, パーセント, percent'],
   [{ kind: 'tenths' }, '割, 掛け'],
-  [{ kind: 'cents' }, '¢, cent, cents'],
+  [{ kind: 'cents', currency: '$' }, '¢, cent, cents'],
+  [PENCE, 'pence'],
   [{ kind: 'counter' }, `${JAPANESE_COUNTERS}, ${ENGLISH_COUNTERS}, ${OTHER_COUNTERS}`],
 ]);
 
