@@ -32,6 +32,7 @@ describe('text that holds digits', () => {
     '3/15(月)',
     'March 15, 2027',
     'June 11-13',
+    'Expires 09/2031',
     'Oct 5, 12, 19',
     "'98 season",
     '納期 2/4',

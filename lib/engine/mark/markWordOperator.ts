@@ -19,8 +19,9 @@ function hasOperands(line: LineContext, tokens: Token[], index: number): boolean
     !previous ||
     !next ||
     (token.text === 'times' && (next.kind === 'times' || next.kind === 'at'))
-  )
-    {return false;}
+  ) {
+    return false;
+  }
   // "$4 per 100g" states a price, and "$4 per 100g × 350g" calculates with it.
   if (token.text === 'per') return isQuantity(next) && tokens[index + 2]?.kind === 'times';
   // The last word of "2 x price" is an operand. That of "2 x Latte 9.00" is a label.

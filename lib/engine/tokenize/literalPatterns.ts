@@ -25,7 +25,7 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   isoDate: `${YEAR}(?:/${MONTH}/|${HYPHEN}${MONTH}${HYPHEN})${DAY}${NUMBER_END}`,
   yearLastDate: `${DAY}(?:/${DAY}/(?:${YEAR}|[23]\\d)|-${DAY}-${YEAR})${NUMBER_END}`,
   yearAndMonth: `${RECENT_YEAR}[-/]0[1-9]${NUMBER_END}`,
-  monthAndYear: `${MONTH}/${RECENT_YEAR}${NUMBER_END}`,
+  monthAndYear: `(?<=[a-wyz:] )${MONTH}/${RECENT_YEAR}${NUMBER_END}`,
   dateRange: `${MONTH}/${DAY} ?~ ?(?:${MONTH}/)?${DAY}${NUMBER_END}`,
   japaneseDate: `(?:\\d{1,4}年 ?)?${MONTH}月 ?${DAY}(?:日?${RANGE_MARK}(?:${MONTH}月)?${DAY})?日`,
   dayAndMonthName: `${ORDINAL_DAY}(?:-${ORDINAL_DAY})? ${MONTH_NAME}(?:,? ${RECENT_YEAR}${NUMBER_END})?`,
