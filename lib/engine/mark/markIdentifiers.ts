@@ -124,19 +124,17 @@ function countIdentifierTokens(line: LineContext, tokens: Token[], index: number
 
 /** Open 9:00-17:00, valid for 30 days. */
 function isSchedule(tokens: Token[], index: number): boolean {
-  const word = findLeadingWord(tokens, tokens[index - 1]?.text === 'for' ? index - 1 : index);
-  return (
-    isQuantity(tokens[index]) &&
-    SCHEDULE_WORDS.has(word?.text ?? '') &&
-    !isCalculated(tokens, index)
-  );
+  if (!isQuantity(tokens[index])) return false;
+  const word = findLeadingWord(tokens, index)?.text ?? '';
+  const phrase = `${tokens[index - 2]?.text} ${word}`;
+  return (SCHEDULE_WORDS.has(word) || SCHEDULE_WORDS.has(phrase)) && !isCalculated(tokens, index);
 }
 
 /** Marks numbers that the word before them makes text. */
 export function markIdentifiers(line: LineContext, tokens: Token[]): void {
   const isContactLine = tokens.some((token) => CONTACT_WORDS.has(token.text));
   tokens.forEach((token, index) => {
-    if (token.kind === 'amount' && isSchedule(tokens, index)) setKind(token, 'literal');
+    if (isSchedule(tokens, index)) setKind(token, 'literal');
     if (!isPlainNumber(token) && !(token.kind === 'count' && hasLeadingZero(token))) return;
     const end =
       isContactLine && isInteger(token)

@@ -97,8 +97,8 @@ describe('text that holds digits', () => {
     },
   );
 
-  it.each(['Due within 14 days', 'Quote valid for 60 days', '有効期限 30日間'])(
-    'ignores the duration of a term: %s',
+  it.each(['Due within 14 days', 'Due in 30 days', 'Quote valid for 60 days', '有効期限 30日間'])(
+    'ignores the duration of a deadline: %s',
     (line) => {
       expect(getResultText(line)).toBe('');
     },

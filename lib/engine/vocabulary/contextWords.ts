@@ -40,9 +40,8 @@ export const APPROXIMATION_WORDS = createWordSet('about, around, approx, roughly
 export const OVEN_WORDS = createWordSet('bake, oven, preheat, roast, cook, fry, grill');
 
 /** A duration after one of these is a schedule or a deadline, and not an item: valid for 30 days. */
-export const SCHEDULE_WORDS =
-  createWordSet(`open, opens, closed, within, every, valid, 営業, 営業時間,
-  受付時間, 開館, 有効期限, 有効期間, 見積有効期限`);
+export const SCHEDULE_WORDS = createWordSet(`open, opens, closed, within, every, terms, valid,
+  valid for, due in, expires in, 営業, 営業時間, 受付時間, 開館, 有効期限, 有効期間, 見積有効期限`);
 
 /** A first line that ends in one of these names the note: Cafe 54 invoice, 100万円貯金計画. */
 export const TITLE_ENDINGS = splitWords(`budget, invoice, estimate, quote, list, recipe,
