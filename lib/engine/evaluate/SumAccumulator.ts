@@ -44,6 +44,10 @@ export class SumAccumulator {
     return this.valueCount > 0;
   }
 
+  get hasPreviousValue(): boolean {
+    return this.previousValue !== null;
+  }
+
   get isBelowTypedTotal(): boolean {
     return this.isBelowTotal && this.isLastTotalTyped;
   }

@@ -11,6 +11,7 @@ import {
   type Neighbor,
 } from '../tokenize/tokenQueries';
 import { isDateWord, QUOTIENT_WORDS, WEEKDAYS } from '../vocabulary/contextWords';
+import { isIndexAfter } from '../vocabulary/identifiers';
 
 const MONTH_AND_DAY = new RegExp(`^${MONTH}/${DAY}(?![\\d.,%円万千百])`);
 const USUAL_DIVISOR = /^(?:[1-9]|1[026])$/;
@@ -68,7 +69,7 @@ function continuesArithmetic([operator, operand, afterOperand]: Neighbor[]): boo
   );
 }
 
-/** After a short label, 1/2 is a division unless its words or its day show a date: 納期 2/4, 現調 2/18. */
+/** After a short label, 1/2 is a division unless its words or its day show text: 納期 2/4, Flat 2/1, 現調 2/18. */
 function isLabelledDate({ before, date, after }: Candidate): boolean {
   const label = before.filter((token) => token.kind !== 'punctuation');
   const word = label.at(-1);
@@ -87,6 +88,7 @@ function isLabelledDate({ before, date, after }: Candidate): boolean {
   return (
     precedesText ||
     isDateWord(word?.text ?? '') ||
+    (isInteger(date[0], 1) && isIndexAfter(word?.text ?? '', date[0].text)) ||
     label.length >= MIN_SENTENCE_WORD_COUNT ||
     date.length > DATE_TOKEN_COUNT ||
     !USUAL_DIVISOR.test(date[2].text)

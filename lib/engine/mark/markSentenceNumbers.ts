@@ -49,12 +49,23 @@ function isSentenceNumber(line: LineContext, tokens: Token[], index: number): bo
   return isSmall || isInProperName || wordCount > MAX_SHORT_LABEL_WORD_COUNT;
 }
 
+/** "back in the office 4 days a week" is a remark. "Gym 3 days a week" is an item. */
+function isFrequencyInSentence(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index].value?.unit?.symbol === 'day' &&
+    tokens[index + 1]?.kind === 'per' &&
+    index > MAX_SHORT_LABEL_WORD_COUNT &&
+    !tokens.some((token) => token.syntaxRole === 'infix')
+  );
+}
+
 /**
- * Marks unmarked integers that belong to an English sentence or name: "table for 5", "Flat 3
+ * Marks unmarked numbers that belong to an English sentence or name: "table for 5", "Flat 3
  * bills in May". In "Paid 50 for gas" and "Rent 1200 due Friday" the words show an amount.
  */
 export function markSentenceNumbers(line: LineContext, tokens: Token[]): void {
   tokens.forEach((token, index) => {
+    if (isFrequencyInSentence(tokens, index)) setKind(token, 'literal');
     if (isInteger(token) && !isCalculated(tokens, index) && isSentenceNumber(line, tokens, index)) {
       setKind(token, 'literal');
     }

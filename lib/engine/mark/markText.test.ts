@@ -32,6 +32,7 @@ describe('text that holds digits', () => {
     '3/15(月)',
     'March 15, 2027',
     'June 11-13',
+    '2027/10/9〜10/10',
     'Expires 09/2031',
     'Oct 5, 12, 19',
     "'98 season",
@@ -46,6 +47,7 @@ describe('text that holds digits', () => {
   it.each([
     ['3/4 ランチ 880', '880'],
     ['3/4 - Lunch $12', '12'],
+    ['9/8 M&S 45', '45'],
     ['4/2 day 7:00-19:30', '12.5 h'],
   ])('ignores a leading month/day before a label: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
@@ -97,12 +99,15 @@ describe('text that holds digits', () => {
     },
   );
 
-  it.each(['Due within 14 days', 'Due in 30 days', 'Quote valid for 60 days', '有効期限 30日間'])(
-    'ignores the duration of a deadline: %s',
-    (line) => {
-      expect(getResultText(line)).toBe('');
-    },
-  );
+  it.each([
+    'Due within 14 days',
+    'Due in 30 days',
+    'Back in the office 4 days a week',
+    'Quote valid for 60 days',
+    '有効期限 30日間',
+  ])('ignores the duration of a deadline or a schedule: %s', (line) => {
+    expect(getResultText(line)).toBe('');
+  });
 
   it.each([
     'table for 5',
@@ -188,6 +193,7 @@ describe('text that holds digits', () => {
     ['宿 9,000円(4,500円×2)', '9,000'],
     ['198円(100g)×3', '594'],
     ['1st round (Sam) 42', '42'],
+    ['Rug $50 + shipping tbd', '50'],
   ])('ignores a remark: %s', (line, expected) => {
     expect(getResultText(line)).toBe(expected);
   });

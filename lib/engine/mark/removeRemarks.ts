@@ -9,8 +9,10 @@ import {
   isTaxPhrase,
   joinTokenTexts,
 } from '../tokenize/tokenQueries';
+import { PENDING_ENDINGS } from '../vocabulary/contextWords';
 import { SYMBOLS } from '../vocabulary/keywords';
 import { isRestatementLabel } from '../vocabulary/labels';
+import { hasEnding } from '../vocabulary/spellingTable';
 
 import { isMonthAndDay } from './markDates';
 
@@ -119,8 +121,17 @@ function unwrapGroup(tokens: Token[], openIndex: number, closeIndex: number): vo
   tokens.splice(openIndex, 1);
 }
 
-/** Removes parentheses that are not arithmetic, with their content. */
+/** Removes a term whose amount the line says is not known: $50 + shipping tbd. */
+function removePendingTerm(tokens: Token[]): void {
+  if (!hasEnding(tokens.at(-1)?.text ?? '', PENDING_ENDINGS)) return;
+  let end = tokens.length;
+  while (tokens[end - 1]?.kind === 'word' || tokens[end - 1]?.syntaxRole === 'infix') end--;
+  if (isPrice(tokens[end - 1])) tokens.length = end;
+}
+
+/** Removes parentheses that are not arithmetic, with their content, and a pending term. */
 export function removeRemarks(line: LineContext, tokens: Token[]): void {
+  removePendingTerm(tokens);
   for (let index = 0; index < tokens.length; index++) {
     if (tokens[index].kind !== 'open') continue;
     const closeIndex = findCloseIndex(tokens, index);

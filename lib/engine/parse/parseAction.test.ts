@@ -85,3 +85,11 @@ it('adds a payment that equals a computed total', () => {
 it('adds a payment below a total that failed', () => {
   expect(getLastResultText(['$5', '300円', 'Total $8', 'Card for Mum $4'])).toBe('4');
 });
+
+it('does not add a detail line that restates its item', () => {
+  expect(getTotalText(['のり ¥240', '(2点 @120)'])).toBe('240');
+});
+
+it('adds a detail line whose item has no amount', () => {
+  expect(getTotalText(['パン ¥100', 'のり', '(2点 @120)'])).toBe('340');
+});

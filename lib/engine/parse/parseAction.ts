@@ -48,8 +48,22 @@ function parsePayment(label: string, expression: Expression): Action {
   return { type: 'conditional', condition: 'isBelowTypedTotal', action, fallback };
 }
 
+/** A receipt prints "(2点 @439)" below its item. */
+function isReceiptDetail(tokens: Token[]): boolean {
+  return tokens[0].kind === 'open' && tokens[1].kind === 'count' && tokens.at(-1)?.kind === 'close';
+}
+
+/** The detail restates the line above if the two are equal. */
+function parseReceiptDetail(expression: Expression): Action {
+  const fallback: Action = { type: 'value', expression };
+  const sum: Expression = { type: 'previous', start: expression.start, end: expression.end };
+  const action: Action = { type: 'typedTotal', expression, sum, fallback };
+  return { type: 'conditional', condition: 'hasPreviousValue', action, fallback };
+}
+
 function parseItem({ tokens, run, label }: MarkedLine): Action {
   const expression = parseExpression(run);
+  if (isReceiptDetail(tokens)) return parseReceiptDetail(expression);
   if (label.name === '') return { type: 'value', expression };
   if (isRestatementLabel(label.name)) return { type: 'total', expression };
   // "1500円 学生割引" is a discounted price.

@@ -18,7 +18,12 @@ export type MarkedLine = {
 };
 
 export type Condition =
-  'hasValues' | 'isBelowTotal' | 'isBelowTypedTotal' | 'hasDashedLabels' | 'hasMarkedPrices';
+  | 'hasValues'
+  | 'hasPreviousValue'
+  | 'isBelowTotal'
+  | 'isBelowTypedTotal'
+  | 'hasDashedLabels'
+  | 'hasMarkedPrices';
 
 /**
  * A marked amount has a currency mark or a unit, and a plain one has neither. A list of counts,
@@ -33,7 +38,7 @@ export type Action =
   | { type: 'assignment'; expression: Expression }
   /** Shows a result that no sum includes. */
   | { type: 'total'; expression: Expression }
-  /** An amount that restates a sum. `fallback` replaces it when the two differ. */
+  /** An amount that restates `sum`. `fallback` replaces it when the two differ. */
   | { type: 'typedTotal'; expression: Expression; sum: Expression; fallback: Action | null }
   /** Depends on other lines: 消費税 is a heading at the top of a note. */
   | { type: 'conditional'; condition: Condition; action: Action | null; fallback: Action | null }

@@ -22,7 +22,7 @@ function compileAlternatives(sources: Record<string, string>): RegExp {
 }
 
 export const LITERAL_AT_DIGIT = compileAlternatives({
-  isoDate: `${YEAR}(?:/${MONTH}/|${HYPHEN}${MONTH}${HYPHEN})${DAY}${NUMBER_END}`,
+  isoDate: `${YEAR}(?:/${MONTH}/|${HYPHEN}${MONTH}${HYPHEN})${DAY}(?:~${DAY}|${RANGE_MARK}${MONTH}/${DAY})?${NUMBER_END}`,
   yearLastDate: `${DAY}(?:/${DAY}/(?:${YEAR}|[23]\\d)|-${DAY}-${YEAR})${NUMBER_END}`,
   yearAndMonth: `${RECENT_YEAR}[-/]0[1-9]${NUMBER_END}`,
   monthAndYear: `(?<=[a-wyz:] )${MONTH}/${RECENT_YEAR}${NUMBER_END}`,

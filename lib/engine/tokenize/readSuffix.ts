@@ -30,8 +30,8 @@ function isUnitSpelling(line: LineContext, spelling: string, start: number): boo
   const isInCapitals = isUpperCaseAt(line, start) && (spelling !== 'h' || isUpperCaseAt(line, 1));
   if (skipPattern(TAX_FLAG, text, start) > start && isInCapitals) return false;
   if (text.startsWith('合計', start)) return false;
-  // 2 t-shirts
-  if (isLatinLetter(text, end + 1) && text[end] === '-') {
+  // 2 t-shirts, 3 M&S bags
+  if (isLatinLetter(text, end + 1) && (text[end] === '-' || text[end] === '&')) {
     return findIdentifierEnd(line, start, end) === end;
   }
   // 20 in cash, 15 second hand

@@ -81,6 +81,9 @@ export const REMARK_WORDS = createWordSet(
   'paid, unpaid, due, cash, card, done, optional, 現金, カード, 済, 支払済, 未払い',
 );
 
+/** Words that stand for an amount not yet known. */
+export const PENDING_ENDINGS = splitWords('tbc, tbd, 未定, 別途');
+
 export const POSSESSIVES = createWordSet('my, our, his, her, their');
 
 export const PARTICLES = splitWords('は, が, を, に, の');
@@ -108,7 +111,7 @@ export const QUOTIENT_WORDS = createWordSet(
 );
 
 const DATE_WORDS = createWordSet(
-  '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, exp, page, paid',
+  '@, of, for, after, before, starts, ends, due, date, dated, at, by, on, until, till, from, since, deadline, expires, exp, paid',
 );
 const DATE_WORD_ENDINGS = splitWords(
   '日, 日付, 期限, 納期, 締切, 締め切り, 予定, 予約, 出発, 到着, まで, から',
