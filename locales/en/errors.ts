@@ -12,7 +12,7 @@ export const errors: Record<ErrorCause, string> = {
   multipleAmounts:
     'This line has two amounts, “{{first}}” and “{{second}}”. Join them with +, × or ÷, or give each its own line.',
   unmarkedNumber:
-    '“{{first}}” isn’t written like the other prices here. Add its currency sign to count it, or start the line with // to leave it out.',
+    '“{{first}}” isn’t written like the other amounts here. Add its currency sign or unit to count it, or start the line with // to leave it out.',
   mixedFraction:
     '“{{first}}” and “{{second}}” could be one amount or two. For one, write {{first}} and {{second}}.',
   countInSum:

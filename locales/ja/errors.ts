@@ -12,7 +12,7 @@ export const errors: Record<ErrorCause, string> = {
   multipleAmounts:
     'この行には「{{first}}」と「{{second}}」の2つの数があります。+ × ÷ でつなぐか、行を分けてください。',
   unmarkedNumber:
-    '「{{first}}」が金額かどうかわかりません。金額ならほかの行と同じように 円 などをつけ、メモなら行の先頭に ※ をつけてください。',
+    '「{{first}}」を計算に入れるかわかりません。入れるなら 円 や単位をつけ、メモなら行の先頭に ※ をつけてください。',
   mixedFraction:
     '「{{first}}」と「{{second}}」がひとつの数かわかりません。帯分数は {{first}}と{{second}} と書いてください。',
   countInSum: '「{{first}}」は数量なので金額に足せません。後ろに × と単価を入力してください。',

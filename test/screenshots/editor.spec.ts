@@ -39,6 +39,12 @@ test('blank note, fix and long results', async ({ editor, captureScreen }) => {
   await captureScreen('editor-long-results');
 });
 
+test('bare number among marked prices', async ({ editor, captureScreen }) => {
+  await editor.openNewNote('Fixing up the old Trek 520\nTyre $40\nTube $8\nChain $25\ntotal');
+  await editor.results.getByText('?').tap();
+  await captureScreen('editor-error-unmarked-number');
+});
+
 test('long note', async ({ page, editor, captureScreen }) => {
   await page.clock.install();
   await editor.openNewNote(buildNumberedLines(6000));

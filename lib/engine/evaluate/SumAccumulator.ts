@@ -13,6 +13,8 @@ export class SumAccumulator {
   firstUnit: Unit | null = null;
   valueCount = 0;
   errorCount = 0;
+  /** Whether the line directly above is a value line. */
+  isBelowItem = false;
   isBelowTotal = false;
   /** Whether the last total line has a price typed on it, as a receipt's does. */
   isLastTotalTyped = false;
@@ -30,6 +32,7 @@ export class SumAccumulator {
   private lastSubtotalGroups: SumGroups = [];
 
   recordResult(kind: LineKind, value: Value | null): void {
+    this.isBelowItem = kind === 'value';
     if (kind === 'none') return;
     this.previousValue = value;
     if (kind === 'error') this.errorCount++;
@@ -42,10 +45,6 @@ export class SumAccumulator {
 
   get hasValues(): boolean {
     return this.valueCount > 0;
-  }
-
-  get hasPreviousValue(): boolean {
-    return this.previousValue !== null;
   }
 
   get isBelowTypedTotal(): boolean {

@@ -9,7 +9,7 @@ import { UNIT_BY_SYMBOL } from '../vocabulary/units';
 
 import { applyStep } from './applyStep';
 import type { Scope } from './scope';
-import { countValues, excludePercentages, addGroups } from './sumGroups';
+import { addGroups, countValues, excludePercentages } from './sumGroups';
 
 const subtractValues = (left: Value, right: Value): Value => addValues(left, right, 'minus');
 

@@ -3,18 +3,18 @@ import { isDigit, isHiragana } from '../tokenize/characters';
 import { type LineContext, setKind, type Token } from '../tokenize/token';
 import {
   areAdjacent,
+  endsLikeYenPrice,
   endsOperand,
   findArithmeticNeighbor,
   getNeighbors,
   hasLeadingZero,
-  endsLikeYenPrice,
   isEnglishWord,
   isInteger,
   isMoney,
   isPercent,
   isPrice,
-  isTimeRange,
   isQuantity,
+  isTimeRange,
   type Neighbor,
 } from '../tokenize/tokenQueries';
 import {

@@ -4,11 +4,11 @@ import {
   areAdjacent,
   findArithmeticNeighbor,
   getNeighbors,
-  isQuantity,
   hasLeadingZero,
   isEnglishWord,
   isInteger,
   isPlainNumber,
+  isQuantity,
   isYear,
   type Neighbor,
 } from '../tokenize/tokenQueries';

@@ -104,9 +104,11 @@ function namesObject(tokens: Token[]): boolean {
 
 /** Marks each product that is the size of a thing that the line names: カーテン 100×178cm. */
 export function markSizes(tokens: Token[]): void {
-  if (!tokens.some((token) => token.kind === 'times') || !namesObject(tokens)) return;
+  const startsProduct = (token: Token, index: number): boolean =>
+    tokens[index + 1]?.kind === 'times' && isSide(token);
+  if (!tokens.some(startsProduct) || !namesObject(tokens)) return;
   for (let start = 0; start < tokens.length; start++) {
-    if (tokens[start + 1]?.kind !== 'times' || !isSide(tokens[start])) continue;
+    if (!startsProduct(tokens[start], start)) continue;
     const product = readProduct(tokens, start);
     if (product.sides.length > 1 && !isOperand(tokens, product) && isSize(tokens, product)) {
       for (const token of tokens.slice(start, product.end)) setKind(token, 'literal');

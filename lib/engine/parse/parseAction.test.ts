@@ -91,5 +91,5 @@ it('does not add a detail line that restates its item', () => {
 });
 
 it('adds a detail line whose item has no amount', () => {
-  expect(getTotalText(['パン ¥100', 'のり', '(2点 @120)'])).toBe('340');
+  expect(getTotalText(['パン ¥240', 'のり', '(2点 @120)'])).toBe('480');
 });

@@ -9,8 +9,9 @@ import {
   namesPaymentMethod,
 } from '../vocabulary/labels';
 
-import { createChain, createSum, type Expression } from './expression';
+import { createChain } from './expression';
 import { parseExpression } from './parseExpression';
+import { isReceiptDetail, parsePayment, parseReceiptDetail } from './parseRestatement';
 import { parseSectionAdjustment } from './parseSectionAdjustment';
 import { parseLabelledSum, parseSumArithmetic, referToLastSubtotal } from './parseSumLine';
 import type { Action, MarkedLine } from './statement';
@@ -26,39 +27,6 @@ function parseAssignment(
     type: 'assignment',
     expression: parseExpression(run),
   };
-}
-
-/** Below a total, "Cash" restates it. "Visa ending 0000" and "Card for Mum" do only if they equal it. */
-function parsePayment(label: string, expression: Expression): Action {
-  const fallback: Action = { type: 'value', expression };
-  if (isPaymentLabel(label)) {
-    return {
-      type: 'conditional',
-      condition: 'isBelowTotal',
-      action: { type: 'total', expression },
-      fallback,
-    };
-  }
-  const action: Action = {
-    type: 'typedTotal',
-    expression,
-    sum: createSum('total', expression),
-    fallback,
-  };
-  return { type: 'conditional', condition: 'isBelowTypedTotal', action, fallback };
-}
-
-/** A receipt prints "(2点 @439)" below its item. */
-function isReceiptDetail(tokens: Token[]): boolean {
-  return tokens[0].kind === 'open' && tokens[1].kind === 'count' && tokens.at(-1)?.kind === 'close';
-}
-
-/** The detail restates the line above if the two are equal. */
-function parseReceiptDetail(expression: Expression): Action {
-  const fallback: Action = { type: 'value', expression };
-  const sum: Expression = { type: 'previous', start: expression.start, end: expression.end };
-  const action: Action = { type: 'typedTotal', expression, sum, fallback };
-  return { type: 'conditional', condition: 'hasPreviousValue', action, fallback };
 }
 
 function parseItem({ tokens, run, label }: MarkedLine): Action {

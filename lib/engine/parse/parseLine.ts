@@ -15,9 +15,10 @@ import { getSpan } from '../tokenize/tokenQueries';
 import type { Span } from '../types';
 import { SUM_KIND_BY_WORD } from '../vocabulary/keywords';
 
+import { applyPriceStyle } from './applyPriceStyle';
 import { checkCounts } from './checkCounts';
+import { getPriceStyle } from './getPriceStyle';
 import { parseAction } from './parseAction';
-import { applyPriceStyle, getPriceStyle } from './priceStyle';
 import { EMPTY_LABEL, readLabel } from './readLabel';
 import type { Action, MarkedLine, Statement } from './statement';
 

@@ -5,7 +5,7 @@ import { endsOperand, getSpan, isMoney } from '../tokenize/tokenQueries';
 
 import { createSum, type SumRange } from './expression';
 import { parseExpression } from './parseExpression';
-import { type Action, type MarkedLine, requireValues } from './statement';
+import { type Action, createConditional, type MarkedLine, requireValues } from './statement';
 
 /** Alone on a line, these cover only the lines not yet summed, even if there are none. */
 const OPEN_RANGES: Partial<Record<SumKind, SumRange>> = {
@@ -85,12 +85,11 @@ function parseDashedTotal([sumToken, , amount]: Token[], subtraction: Action): A
     expression: parseExpression([amount]),
     sum: parseExpression([sumToken]),
   } as const;
-  return {
-    type: 'conditional',
-    condition: 'hasDashedLabels',
-    action: { ...typedTotal, fallback: null },
-    fallback: { ...typedTotal, fallback: subtraction },
-  };
+  return createConditional(
+    'hasDashedLabels',
+    { ...typedTotal, fallback: null },
+    { ...typedTotal, fallback: subtraction },
+  );
 }
 
 /** Parses a line that has a sum as an operand: 合計 ÷ 3. */

@@ -19,7 +19,7 @@ export type MarkedLine = {
 
 export type Condition =
   | 'hasValues'
-  | 'hasPreviousValue'
+  | 'isBelowItem'
   | 'isBelowTotal'
   | 'isBelowTypedTotal'
   | 'hasDashedLabels'
@@ -59,7 +59,15 @@ export type Statement = {
   closes: 'section' | 'subtotal' | null;
 };
 
+export function createConditional(
+  condition: Condition,
+  action: Action | null,
+  fallback: Action | null,
+): Action {
+  return { type: 'conditional', condition, action, fallback };
+}
+
 /** Runs `action` if the section has values above the line, and `fallback` otherwise. */
 export function requireValues(action: Action, fallback: Action | null): Action {
-  return { type: 'conditional', condition: 'hasValues', action, fallback };
+  return createConditional('hasValues', action, fallback);
 }

@@ -4,9 +4,9 @@ import type { Token } from '../tokenize/token';
 import {
   areAdjacent,
   endsInCents,
+  endsLikeYenPrice,
   isEnglishWord,
   isInteger,
-  endsLikeYenPrice,
   isPrice,
 } from '../tokenize/tokenQueries';
 import { PREPOSITIONS, QUALIFIER_WORDS } from '../vocabulary/contextWords';

@@ -1,6 +1,11 @@
 // Labels that change what a line does. Each function takes the label's normalized words.
 import { createWordSet, hasEnding, splitWords } from './spellingTable';
 
+/** Matches a label in which any word has one of `endings`. */
+function createEndingPattern(endings: string[]): RegExp {
+  return new RegExp(`(?:${endings.join('|')})(?![^ :()])`);
+}
+
 /** Word endings that name an amount taken off, since Japanese compounds end in them: 会員割引. */
 const DEDUCTION_ENDINGS = splitWords('割引, 割引き, 値引, 値引き, discount');
 /** After one of these, the amount is the discounted price: after discount $40. */
@@ -22,14 +27,16 @@ export const SURCHARGE_LABELS = createWordSet(
 export const HOURLY_RATE_NAMES = createWordSet('時給, hourly, hourly rate, hourly wage');
 
 /** Those beyond DEDUCTION_ENDINGS may also name a thing that is bought, such as a voucher. */
-const DISCOUNT_ENDINGS = DEDUCTION_ENDINGS.concat(
-  splitWords(`値引額, 割引額, 値下, 値下げ, クーポン,
+const DISCOUNT_PATTERN = createEndingPattern(
+  DEDUCTION_ENDINGS.concat(
+    splitWords(`値引額, 割引額, 値下, 値下げ, クーポン,
   クーポン利用, クーポン使用, coupon, coupons, promo, voucher, rebate`),
+  ),
 );
-const CREDIT_ENDINGS = splitWords(
-  'ポイント, ポイント利用, ポイント使用, 返金, 返品, refund, returned',
+const CREDIT_PATTERN = createEndingPattern(
+  splitWords('ポイント, ポイント利用, ポイント使用, 返金, 返品, refund, returned'),
 );
-const SALE_ENDINGS = splitWords('セール, 会員, 全品, sale, member');
+const SALE_PATTERN = createEndingPattern(splitWords('セール, 会員, 全品, sale, member'));
 
 /** First words of labels that restate a payment or a part of the total. */
 const RESTATEMENT_WORDS =
@@ -49,13 +56,10 @@ const PAYMENT_WORDS =
 const INCLUDED_TAX_PATTERN = /^includ(?:es|ing)$|^incl.* (?:gst|vat|tax)\b|^(?:gst|vat|tax) incl/;
 
 /** Endings of the words that name a means of payment. */
-const PAYMENT_METHOD_ENDINGS =
+const PAYMENT_METHOD_PATTERN = createEndingPattern(
   splitWords(`支払, 払い, 決済, ペイ, マネー, カード, pasmo, icoca, nanaco,
-  waon, edy, pay, paid, cash, card, visa, amex, discover, debit`);
-
-function hasWordEnding(label: string, endings: string[]): boolean {
-  return label.split(/[ :()]/).some((word) => hasEnding(word, endings));
-}
+  waon, edy, pay, paid, cash, card, visa, amex, discover, debit`),
+);
 
 /** Whether the label subtracts an amount that has no sign. "映画 学生割引" names an item, so it does not. */
 export function isDeductionLabel(label: string): boolean {
@@ -67,18 +71,18 @@ export function isDeductionLabel(label: string): boolean {
 
 /** Whether a percentage after the label is taken off. */
 export function isDiscountLabel(label: string): boolean {
-  return hasWordEnding(label, DISCOUNT_ENDINGS);
+  return DISCOUNT_PATTERN.test(label);
 }
 
 /** Whether the label names any amount taken off, so that a dash after it is a minus. */
 export function isNegativeLabel(label: string): boolean {
-  return isDeductionLabel(label) || isDiscountLabel(label) || hasWordEnding(label, CREDIT_ENDINGS);
+  return isDeductionLabel(label) || isDiscountLabel(label) || CREDIT_PATTERN.test(label);
 }
 
 /** Whether "10% off" after the label applies to the section and not to one item. */
 export function isSaleLabel(label: string): boolean {
   const isDiscountName = label.endsWith('割') && !label.includes(' ');
-  return label === '' || isDiscountName || hasWordEnding(label, SALE_ENDINGS);
+  return label === '' || isDiscountName || SALE_PATTERN.test(label);
 }
 
 export function isPaymentLabel(label: string): boolean {
@@ -88,7 +92,7 @@ export function isPaymentLabel(label: string): boolean {
 }
 
 export function namesPaymentMethod(label: string): boolean {
-  return hasWordEnding(label, PAYMENT_METHOD_ENDINGS);
+  return PAYMENT_METHOD_PATTERN.test(label);
 }
 
 export function isRestatementLabel(label: string): boolean {

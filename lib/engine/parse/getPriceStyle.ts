@@ -1,4 +1,3 @@
-import { LineError } from '../errors';
 import type { Token } from '../tokenize/token';
 import {
   areAdjacent,
@@ -11,8 +10,7 @@ import {
 } from '../tokenize/tokenQueries';
 import { PARTICLES, PRICE_LEADING_WORDS, PRICE_TRAILING_WORDS } from '../vocabulary/contextWords';
 
-import type { Expression } from './expression';
-import { type Action, type MarkedLine, type PriceStyle, requireValues } from './statement';
+import type { MarkedLine, PriceStyle } from './statement';
 
 /** The forms that a model number, a size, a date or a score takes: 520, 4.2, 6x6, 10/12, 3-1. */
 const BARE_NUMBER = /^\d+(?:\.\d)?(?:[-/x×]\d+)*$/;
@@ -83,37 +81,4 @@ export function getPriceStyle({ tokens, run }: MarkedLine): PriceStyle | null {
   return BARE_NUMBER.test(text) && !MULTIPLE_OF_FIFTY.test(text)
     ? getBareNumberStyle(before, run, after)
     : 'plain';
-}
-
-function createMarkedNoteAction(action: Action | null, fallback: Action): Action {
-  return { type: 'conditional', condition: 'hasMarkedPrices', action, fallback };
-}
-
-/** Counts are not added to prices. They describe the note if they have no label and no item above. */
-function excludeCounts(
-  item: Action & { expression: Expression },
-  { tokens, run }: MarkedLine,
-): Action {
-  const unsummed: Action = { type: 'total', expression: item.expression };
-  const previous = tokens[tokens.indexOf(run[0]) - 1];
-  const hasLabel = previous !== undefined && !areAdjacent(previous, run[0]);
-  const isSum = run.every((token) => token.text !== '/');
-  if (!isSum) return createMarkedNoteAction(null, item);
-  return createMarkedNoteAction(hasLabel ? unsummed : requireValues(unsummed, null), item);
-}
-
-/**
- * Restricts `item` in a note that marks its amounts. There a bare number fails if it is in a
- * sentence, or in a phrase above the first item, where a note describes itself.
- */
-export function applyPriceStyle(item: Action, style: PriceStyle | null, line: MarkedLine): Action {
-  if (item.type !== 'value' || style === null || style === 'marked' || style === 'plain') {
-    return item;
-  }
-  if (style === 'counts') return excludeCounts(item, line);
-  const checkedItem = createMarkedNoteAction(
-    { type: 'error', error: new LineError('unmarkedNumber') },
-    item,
-  );
-  return style === 'inPhrase' ? requireValues(item, checkedItem) : checkedItem;
 }
