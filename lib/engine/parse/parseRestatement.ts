@@ -8,8 +8,9 @@ import { type Action, createConditional } from './statement';
 /** Below a total, "Cash" restates it. "Visa ending 0000" and "Card for Mum" do only if they equal it. */
 export function parsePayment(label: string, expression: Expression): Action {
   const fallback: Action = { type: 'value', expression };
-  if (isPaymentLabel(label))
+  if (isPaymentLabel(label)) {
     return createConditional('isBelowTotal', { type: 'total', expression }, fallback);
+  }
   const sum = createSum('total', expression);
   return createConditional(
     'isBelowTypedTotal',
