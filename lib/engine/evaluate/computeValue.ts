@@ -23,8 +23,18 @@ const BINARY_OPERATIONS = {
   discount: subtractValues,
 };
 
-function computeChain({ first, steps }: Chain, scope: Scope, isSubtracted: boolean): Value {
-  let value = computeValue(first, scope, isSubtracted);
+/** Whether each term names a discount, unlike in the net price 本体 + 値引. */
+function isDiscount(expression: Expression): boolean {
+  if (expression.type === 'name') return isNegativeLabel(expression.name);
+  if (expression.type !== 'chain') return false;
+  const { first, steps } = expression;
+  const operands = [first, ...steps.flatMap((step) => ('operand' in step ? [step.operand] : []))];
+  const isSum = steps.some(({ type }) => type === 'plus' || type === 'minus');
+  return isSum ? operands.every(isDiscount) : operands.some(isDiscount);
+}
+
+function computeChain({ first, steps }: Chain, scope: Scope, isSubtractedDiscount: boolean): Value {
+  let value = computeValue(first, scope, isSubtractedDiscount);
   for (let index = 0; index < steps.length; index++) {
     const step = steps[index];
     try {
@@ -32,7 +42,11 @@ function computeChain({ first, steps }: Chain, scope: Scope, isSubtracted: boole
         'operand' in step
           ? BINARY_OPERATIONS[step.type](
               value,
-              computeValue(step.operand, scope, isSubtracted || step.type === 'minus'),
+              computeValue(
+                step.operand,
+                scope,
+                isSubtractedDiscount || (step.type === 'minus' && isDiscount(step.operand)),
+              ),
             )
           : applyStep(value, step, scope);
       checkRange(value.amount);
@@ -51,7 +65,7 @@ function computeChain({ first, steps }: Chain, scope: Scope, isSubtracted: boole
 function readName(
   expression: Extract<Expression, { type: 'name' }>,
   scope: Scope,
-  isSubtracted: boolean,
+  isSubtractedDiscount: boolean,
 ): Value {
   const binding = scope.getBinding(expression.name);
   const value = binding?.value;
@@ -60,7 +74,7 @@ function readName(
     throw new LineError(hasFailed ? 'failedName' : 'undefinedName', [expression]);
   }
   // A discount line is negative already, so "1000 − 値引" subtracts its magnitude.
-  if (isSubtracted && binding.kind !== 'variable' && isNegativeLabel(expression.name)) {
+  if (isSubtractedDiscount && binding.kind !== 'variable' && isNegativeLabel(expression.name)) {
     return copyValue(value, value.amount.abs());
   }
   if (!HOURLY_RATE_NAMES.has(expression.name) || value.unit) return value;
@@ -76,15 +90,19 @@ function computeSum(sum: Extract<Expression, { type: 'sum' }>, scope: Scope): Va
   return copyValue(value, divideDecimals(value.amount, countValues(sumGroups)));
 }
 
-export function computeValue(expression: Expression, scope: Scope, isSubtracted = false): Value {
+export function computeValue(
+  expression: Expression,
+  scope: Scope,
+  isSubtractedDiscount = false,
+): Value {
   switch (expression.type) {
     case 'literal':
       checkRange(expression.value.amount);
       return expression.value;
     case 'chain':
-      return computeChain(expression, scope, isSubtracted);
+      return computeChain(expression, scope, isSubtractedDiscount);
     case 'name':
-      return readName(expression, scope, isSubtracted);
+      return readName(expression, scope, isSubtractedDiscount);
     case 'previous': {
       const { previousValue } = scope.getAccumulator();
       if (!previousValue) throw new LineError('noPreviousResult', [expression]);

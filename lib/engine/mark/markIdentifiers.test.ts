@@ -35,6 +35,7 @@ it.each([
   'UA 1728',
   'iPhone 16 Pro',
   '第2・第4水曜',
+  '第 2',
   '先生2 学生12人',
   'See clause 4.2',
   'aisle 12 bin 31',

@@ -61,6 +61,10 @@ it('subtracts the magnitude of a discount line inside parentheses', () => {
   );
 });
 
+it.each(['本体 + 値引', '値引 + 本体', '本体 − 値引'])('subtracts the net price %s', (netPrice) => {
+  expect(getLastResultText(['本体 3000', '値引 -200', `5000 − (${netPrice})`])).toBe('2,200');
+});
+
 it('subtracts a negative variable as typed', () => {
   expect(getLastResultText(['値引 = -200', '1000 − 値引'])).toBe('1,200');
 });

@@ -36,7 +36,7 @@ const INDEX_ROWS: [RegExp, string][] = [
     terminal, exit, aisle, lane, register, table, row, size, route, type, model, grade,
     zone, age, mark, net, serves, makes, no, p, apt, suite, ext, field, bay, stage, tier, season,
     episode, turns, aged, term, period, quarter, hwy, highway, flat, unit, block, building, floor,
-    item, lesson, night, seat, part, court, pitch, bin, 担当, その, レジ, テーブル, 搭乗口, 卓`,
+    item, lesson, night, seat, part, court, pitch, bin, 担当, 第, その, レジ, テーブル, 搭乗口, 卓`,
   ],
   [ONE_DIGIT, 'till, batch'],
   [VERSION, 'version, ver, vol, clause'],
