@@ -77,8 +77,10 @@ export function countValues(sumGroups: SumGroups): number {
   return sumGroups.reduce((count, group) => count + group.count, 0);
 }
 
-export function listCurrencies(sumGroups: SumGroups): NonNullable<Value['currency']>[] {
-  const currencies = sumGroups.flatMap(({ currency }) =>
+export function listCurrencies(
+  values: readonly Pick<Value, 'currency'>[],
+): NonNullable<Value['currency']>[] {
+  const currencies = values.flatMap(({ currency }) =>
     currency && currency !== UNSPECIFIED_CURRENCY ? [currency] : [],
   );
   return [...new Set(currencies)].sort();

@@ -26,7 +26,7 @@ function isItemDetail(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Nobody subtracts 18,000円 from the 12 of "iPhone 12". */
+/** A short integer far below `price` is part of the label: iPhone 12 ▲18,000円. */
 function isModelNumber(tokens: Token[], index: number, price: Token): boolean {
   const number = tokens[index];
   return (

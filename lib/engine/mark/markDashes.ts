@@ -40,7 +40,7 @@ function isRightOperand(line: LineContext, tokens: Token[], index: number): bool
   return !mayJoinLabel || line.getBindingKind(tokens[index].text) !== undefined;
 }
 
-/** Whether the line's first number is at `index` and is a count, or a factor of money: 14 x $6. */
+/** Whether `index` holds money or, as the line's first number, a count or a factor of money: 14 x $6. */
 function startsPrice(tokens: Token[], index: number): boolean {
   if (isMoney(tokens[index])) return true;
   if (findArithmeticNeighbor(tokens, index - 1, -1)) return false;

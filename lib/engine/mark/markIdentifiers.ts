@@ -5,6 +5,7 @@ import {
   findArithmeticNeighbor,
   getNeighbors,
   hasLeadingZero,
+  hasOnlyDigits,
   isEnglishWord,
   isInteger,
   isPlainNumber,
@@ -29,17 +30,12 @@ import { isCalculated } from './isCalculated';
 
 const MIN_DOCUMENT_NUMBER_LENGTH = 7;
 const CITY_STATE_AND_ZIP_CODE = /[a-z],? (?:[a-z]{2} \d{5}|(?:nsw|vic|qld|wa|sa|tas|act) \d{4})$/;
-const DIGIT_GROUP = /^\d+$/;
-
-function isDigitGroup(token: Neighbor): boolean {
-  return token !== undefined && DIGIT_GROUP.test(token.text);
-}
 
 /** Returns the end of the code at `start`. A price, or a count and a price, after it is not part of it. */
 function findCodeEnd(tokens: Token[], start: number): number {
   let end = start + 1;
-  if (isDigitGroup(tokens[end]) && !isInteger(tokens[end], 2) && isDigitGroup(tokens[end + 1])) {
-    while (isDigitGroup(tokens[end])) end++;
+  if (hasOnlyDigits(tokens[end]) && !isInteger(tokens[end], 2) && hasOnlyDigits(tokens[end + 1])) {
+    while (hasOnlyDigits(tokens[end])) end++;
   }
   while (
     tokens[end]?.kind === 'minus' &&
@@ -62,7 +58,7 @@ function isCode(line: LineContext, tokens: Token[], index: number, word: Token):
       (hasGroups || startsTitle || number.text.length >= MIN_DOCUMENT_NUMBER_LENGTH)
     );
   }
-  if (!isDigitGroup(number)) return false;
+  if (!hasOnlyDigits(number)) return false;
   if (hasEnding(line.text, CODE_ENDINGS, word.end)) return true;
   if (CODE_WORDS.has(word.text) && (hasGroups || !isInteger(number, 2))) return true;
   if (hasGroups && isInteger(number, 2) && tokens[index + 1].kind === 'minus') {

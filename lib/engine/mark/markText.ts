@@ -21,7 +21,7 @@ import { removeRemarks } from './removeRemarks';
 import { removeTypedAnswer } from './removeTypedAnswer';
 
 /** The steps that hold with or without a label. */
-function markRemarksAndKeywords(line: LineContext, tokens: Token[]): void {
+function runCommonSteps(line: LineContext, tokens: Token[]): void {
   // Join and remove tokens, so that the later steps see each token's real neighbours.
   markCounts(line, tokens);
   joinAmounts(line, tokens);
@@ -38,7 +38,7 @@ function markRemarksAndKeywords(line: LineContext, tokens: Token[]): void {
 export function markText(line: LineContext, tokens: Token[]): SumLabel | null {
   markDates(line, tokens);
   markSizes(tokens);
-  markRemarksAndKeywords(line, tokens);
+  runCommonSteps(line, tokens);
 
   // Mark the numbers that belong to the label.
   markSentenceNumbers(line, tokens);
@@ -61,7 +61,7 @@ export function markText(line: LineContext, tokens: Token[]): SumLabel | null {
 
 /** The right side of an assignment has no label: its dashes are operators, and 4人 is a value. */
 export function markAssignedText(line: LineContext, tokens: Token[]): void {
-  markRemarksAndKeywords(line, tokens);
+  runCommonSteps(line, tokens);
   removeTypedAnswer(tokens);
   if (tokens.some(isAmount)) markCountsOutsideArithmetic(tokens);
   markNames(line, tokens, true);

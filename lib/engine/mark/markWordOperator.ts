@@ -14,14 +14,9 @@ import { UNIT_PRICE_WORDS } from '../vocabulary/contextWords';
 function hasOperands(line: LineContext, tokens: Token[], index: number): boolean {
   const { previous, token, next } = getNeighbors(tokens, index);
   if (token.text === 'マイナス' && isAmount(next)) return true;
+  if (!previous || !next) return false;
   // The word of "4 times x $45" is a counter.
-  if (
-    !previous ||
-    !next ||
-    (token.text === 'times' && (next.kind === 'times' || next.kind === 'at'))
-  ) {
-    return false;
-  }
+  if (token.text === 'times' && (next.kind === 'times' || next.kind === 'at')) return false;
   // "$4 per 100g" states a price, and "$4 per 100g × 350g" calculates with it.
   if (token.text === 'per') return isQuantity(next) && tokens[index + 2]?.kind === 'times';
   // The last word of "2 x price" is an operand. That of "2 x Latte 9.00" is a label.

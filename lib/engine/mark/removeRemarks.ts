@@ -103,8 +103,9 @@ function isRemarkOnLabel(line: LineContext, group: Group): boolean {
 function isRemark(line: LineContext, group: Group): boolean {
   const previous = group.before.at(-1);
   // 1st round (Sam)
-  const followsWord = previous?.kind === 'function' && line.text[previous.end] === ' ';
-  if (followsWord && !containsOperand(line, group)) return true;
+  const followsSpacedFunctionName =
+    previous?.kind === 'function' && line.text[previous.end] === ' ';
+  if (followsSpacedFunctionName && !containsOperand(line, group)) return true;
   if (previous?.syntaxRole === 'prefix' || (isOperator(previous) && previous?.text !== '-')) {
     return false;
   }

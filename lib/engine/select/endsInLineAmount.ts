@@ -1,5 +1,5 @@
 import type { Token } from '../tokenize/token';
-import { isPrice } from '../tokenize/tokenQueries';
+import { hasOnlyDigits, isPrice } from '../tokenize/tokenQueries';
 import type { Decimal } from '../values/decimal';
 import { COLUMN_WORDS } from '../vocabulary/contextWords';
 
@@ -25,7 +25,7 @@ export function endsInLineAmount(tokens: Token[], runs: Run[]): boolean {
   if (!first?.value || !second?.value) return false;
   // Three bare integers may be any list: Tips 5 10 50.
   const hasOperator = before.some((token) => token.syntaxRole === 'infix');
-  if (!hasOperator && [first, second, amount].every((token) => /^\d+$/.test(token.text))) {
+  if (!hasOperator && [first, second, amount].every(hasOnlyDigits)) {
     return false;
   }
 

@@ -61,11 +61,11 @@ function isInsideJapaneseName(number: Token, { tokens, textBefore }: Run): boole
 function isUnlikeYenPrice(wordBefore: Token, number: Token, { tokens, textBefore }: Run): boolean {
   const [price] = tokens;
   if (!isYen(tokens) || endsLikeYenPrice(number)) return false;
-  const lacksPrefix = !isDigit(price.text, 0);
+  const differsInPrefix = !isDigit(price.text, 0);
   const differsInSpacing =
     areAdjacent(wordBefore, number) !== areAdjacent(textBefore.at(-1), price);
   const isFarSmaller = price.value?.amount.gte(MAX_PRICE_RATIO * Number(number.text));
-  return [lacksPrefix, differsInSpacing, isFarSmaller].filter(Boolean).length > 1;
+  return [differsInPrefix, differsInSpacing, isFarSmaller].filter(Boolean).length > 1;
 }
 
 /** Whether the unmarked `run` is an item of its own, like パン 150 beside 牛乳 200円. */

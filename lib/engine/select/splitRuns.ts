@@ -19,7 +19,7 @@ export function hasWordBefore(run: Run): boolean {
 
 /** A sign starts an amount of its own after = or after a name with a number: Forever 21 refund +$30. */
 function startsAmount(tokens: Token[], index: number, previous: Neighbor): boolean {
-  // Whoever subtracts dollars marks both amounts, so the 6021 of "Card 6021 used -$25" is a code.
+  // A subtraction in dollars marks both operands, so the 6021 of "Card 6021 used -$25" is a code.
   const subtractsDollars =
     tokens[index].kind === 'negative' && tokens[index + 1]?.value?.currency !== '¥';
   const isNameNumber = isQuantity(previous) || isInteger(previous, subtractsDollars ? Infinity : 2);

@@ -37,7 +37,6 @@ export const LITERAL_AT_DIGIT = compileAlternatives({
   northAmericanPhone: `(?:1-)?\\d{3}-\\d{3}-\\d{4}${NUMBER_END}`,
   zeroPaddedCode: '\\d{1,8}[-−/]0\\d[-/\\d]*',
   postalCode: '\\d{3}-\\d{4}(?= ?[^ \\d]{1,4}[都道府県市区])',
-
   tyreSize: '\\d{3}/\\d\\d ?r\\d\\d',
   ratio: '\\d{1,2}(?:[:対]\\d{1,2})+(?![\\d.,])',
   nominalSize: `\\d{1,2}(?:x\\d{1,2}){1,2}(?:"|[ -](?:${SIZED_NOUN})s?\\b|(?= - [$€£]))`,

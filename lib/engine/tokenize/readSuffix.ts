@@ -21,14 +21,21 @@ const TENTHS_SUBUNITS = [
   { character: '厘', factor: new ExactDecimal('0.001') },
 ];
 
+/** "FOIL 4.00 H" is a receipt's line, and "Mon 7.50 H" is not. */
+function isTaxFlag(line: LineContext, start: number): boolean {
+  return (
+    skipPattern(TAX_FLAG, line.text, start) > start &&
+    isUpperCaseAt(line, start) &&
+    (line.text[start] !== 'h' || isUpperCaseAt(line, 1))
+  );
+}
+
 function isUnitSpelling(line: LineContext, spelling: string, start: number): boolean {
   const { text } = line;
   const end = start + spelling.length;
   // A capital T is a tablespoon or a receipt's tax flag, never a tonne.
   if (spelling === 't' && isUpperCaseAt(line, start)) return false;
-  // "FOIL 4.00 H" is a receipt's line, and "Mon 7.50 H" is not.
-  const isInCapitals = isUpperCaseAt(line, start) && (spelling !== 'h' || isUpperCaseAt(line, 1));
-  if (skipPattern(TAX_FLAG, text, start) > start && isInCapitals) return false;
+  if (isTaxFlag(line, start)) return false;
   if (text.startsWith('合計', start)) return false;
   // 2 t-shirts, 3 M&S bags
   if (isLatinLetter(text, end + 1) && (text[end] === '-' || text[end] === '&')) {

@@ -76,12 +76,13 @@ export function isPlainNumber(token: Neighbor): boolean {
   return isPrice(token) && !isMoney(token);
 }
 
+/** Unlike isInteger, it holds after the token has been marked as a count or as text. */
+export function hasOnlyDigits(token: Neighbor): boolean {
+  return token !== undefined && UNSIGNED_INTEGER.test(token.text);
+}
+
 export function isInteger(token: Neighbor, maxDigitCount = Infinity): boolean {
-  return (
-    token?.kind === 'amount' &&
-    token.text.length <= maxDigitCount &&
-    UNSIGNED_INTEGER.test(token.text)
-  );
+  return token?.kind === 'amount' && token.text.length <= maxDigitCount && hasOnlyDigits(token);
 }
 
 export function isYear(token: Token): boolean {
